@@ -1,0 +1,44 @@
+const UNCOMPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@gorhom',
+  'd3-array',
+  'internmap',
+];
+
+const sharedOptions = {
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^@content/(.*)$': '<rootDir>/content/$1',
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+};
+
+function createPlatformProject(platform) {
+  return {
+    ...sharedOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.js'],
+    testMatch: ['<rootDir>/{src,test,dev}/**/*.test.jsx'],
+  };
+}
+
+// A *.test.js file is pure logic and runs once. A *.test.jsx file renders, once per platform.
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,test,dev}/**/*.test.js'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
+  ],
+};

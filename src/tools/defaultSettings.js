@@ -1,0 +1,1 @@
+export const DEFAULT_SETTINGS = { decimals: 2, angleUnit: 'rad', haptics: true };
