@@ -1,0 +1,131 @@
+// The six node types of the immutable expression tree. Every node has a `key`, equal for equal
+// trees, and `isConstant`, true if it holds no variable. The build functions here do not simplify:
+// use constructors.js and functionCalls.js to get the canonical form.
+import { assertRationalSize, createRational } from '../numbers/rational.js';
+
+const CONSTANT_NAMES = ['pi', 'e'];
+
+function buildRationalNode(value) {
+  assertRationalSize(value);
+  const key = `${value.s < 0n ? '-' : ''}${value.n}${value.d === 1n ? '' : `/${value.d}`}`;
+  return { type: 'rational', key, isConstant: true, value };
+}
+
+export function buildSumNode(terms) {
+  const key = `(${terms.map((term) => term.key).join('+')})`;
+  return { type: 'sum', key, isConstant: terms.every((term) => term.isConstant), terms };
+}
+
+export function buildProductNode(factors) {
+  const key = `[${factors.map((factor) => factor.key).join('*')}]`;
+  const isConstant = factors.every((factor) => factor.isConstant);
+  return { type: 'product', key, isConstant, factors };
+}
+
+export function buildPowerNode(base, exponent) {
+  const isConstant = base.isConstant && exponent.isConstant;
+  return { type: 'power', key: `{${base.key}^${exponent.key}}`, isConstant, base, exponent };
+}
+
+export function buildCallNode(name, argument) {
+  const key = `${name}(${argument.key})`;
+  return { type: 'call', key, isConstant: argument.isConstant, name, argument };
+}
+
+export function createSymbol(name) {
+  return { type: 'symbol', key: name, isConstant: CONSTANT_NAMES.includes(name), name };
+}
+
+/** Returns the rational node for two integers. */
+export function createNumber(numerator, denominator) {
+  return buildRationalNode(createRational(numerator, denominator));
+}
+
+/** Converts a rational or an integer (number or BigInt) to a node, and returns a node as it is. */
+export function convertToNode(operand) {
+  if (typeof operand !== 'object') return createNumber(operand);
+  return operand.isFraction ? buildRationalNode(operand) : operand;
+}
+
+export const ZERO = createNumber(0);
+export const ONE = createNumber(1);
+export const MINUS_ONE = createNumber(-1);
+export const HALF = createNumber(1, 2);
+export const PI = createSymbol('pi');
+export const E = createSymbol('e');
+
+/** Structural equality. To compare the values of two constants, use compareConstants. */
+export function areEqual(left, right) {
+  return left.key === right.key;
+}
+
+export function isRationalNode(node) {
+  return node.type === 'rational';
+}
+
+export function isIntegerNode(node) {
+  return node.type === 'rational' && node.value.d === 1n;
+}
+
+export function isCallTo(node, name) {
+  return node.type === 'call' && node.name === name;
+}
+
+/** True for a root of a rational, such as √2. */
+export function isRadical(node) {
+  return node.type === 'power' && isRationalNode(node.base) && isRationalNode(node.exponent);
+}
+
+export function getTerms(node) {
+  return node.type === 'sum' ? node.terms : [node];
+}
+
+export function getFactors(node) {
+  return node.type === 'product' ? node.factors : [node];
+}
+
+export function getBase(node) {
+  return node.type === 'power' ? node.base : node;
+}
+
+export function getExponent(node) {
+  return node.type === 'power' ? node.exponent : ONE;
+}
+
+export function getChildren(node) {
+  switch (node.type) {
+    case 'sum':
+      return node.terms;
+    case 'product':
+      return node.factors;
+    case 'power':
+      return [node.base, node.exponent];
+    case 'call':
+      return [node.argument];
+    default:
+      return [];
+  }
+}
+
+/** Splits a canonical term into its rational `coefficient` and its other `factors`. */
+export function splitCoefficient(term) {
+  const factors = getFactors(term);
+  return isRationalNode(factors[0])
+    ? { coefficient: factors[0].value, factors: factors.slice(1) }
+    : { coefficient: ONE.value, factors };
+}
+
+export function hasNegativeCoefficient(term) {
+  return splitCoefficient(term).coefficient.s < 0n;
+}
+
+/** True if `predicate` holds for `node` or for any node below it. */
+export function containsNode(node, predicate) {
+  return predicate(node) || getChildren(node).some((child) => containsNode(child, predicate));
+}
+
+export function containsVariable(node, variable) {
+  if (node.isConstant) return false;
+  if (node.type === 'symbol') return node.name === variable.name;
+  return getChildren(node).some((child) => containsVariable(child, variable));
+}

@@ -1,0 +1,65 @@
+import { factorInteger, findExactRoot } from './integers.js';
+import { createRational, raiseRational } from './rational.js';
+
+// A higher root comes from a decimal exponent such as 1.05^0.37, which reads best unchanged.
+const MAX_SIMPLIFIED_ROOT_INDEX = 6n;
+
+/** Returns the `{ factor, multiplicity }` pairs of |rational|, negative for its denominator. */
+export function factorRational(rational) {
+  const denominatorFactors = factorInteger(rational.d).map(({ factor, multiplicity }) => ({
+    factor,
+    multiplicity: -multiplicity,
+  }));
+  return [...factorInteger(rational.n), ...denominatorFactors];
+}
+
+function sumExponentsByFactor(powers) {
+  const exponentsByFactor = new Map();
+  for (const { base, exponent } of powers) {
+    for (const { factor, multiplicity } of factorRational(base)) {
+      const key = String(factor);
+      exponentsByFactor.set(key, exponent.mul(multiplicity).add(exponentsByFactor.get(key) ?? 0));
+    }
+  }
+  return exponentsByFactor;
+}
+
+function findExactPower({ base, exponent }) {
+  const numerator = findExactRoot(base.n, exponent.d);
+  const denominator = findExactRoot(base.d, exponent.d);
+  if (numerator === null || denominator === null) return null;
+  return raiseRational(createRational(numerator, denominator), exponent.s * exponent.n);
+}
+
+/**
+ * Multiplies `{ base, exponent }` powers of positive rationals. Returns a rational `coefficient`
+ * and the remaining `radicals`: √8 gives 2 and √2, and 1/√2 gives 1/2 and √2.
+ */
+export function multiplyRadicals(powers) {
+  const isLowRoot = ({ exponent }) => exponent.d <= MAX_SIMPLIFIED_ROOT_INDEX;
+  let coefficient = createRational(1);
+
+  const radicandsByIndex = new Map();
+  for (const [factor, exponent] of sumExponentsByFactor(powers.filter(isLowRoot))) {
+    const base = createRational(factor);
+    const integerPart = exponent.floor();
+    const fractionalPart = exponent.sub(integerPart);
+    coefficient = coefficient.mul(raiseRational(base, integerPart.s * integerPart.n));
+    if (fractionalPart.n !== 0n) {
+      const index = Number(fractionalPart.d);
+      const radicand = raiseRational(base, fractionalPart.n).mul(radicandsByIndex.get(index) ?? 1);
+      radicandsByIndex.set(index, radicand);
+    }
+  }
+  const radicals = [...radicandsByIndex].map(([index, base]) => ({
+    base,
+    exponent: createRational(1, index),
+  }));
+
+  for (const power of powers.filter((candidate) => !isLowRoot(candidate))) {
+    const exactValue = findExactPower(power);
+    if (exactValue) coefficient = coefficient.mul(exactValue);
+    else radicals.push(power);
+  }
+  return { coefficient, radicals };
+}
