@@ -1,0 +1,165 @@
+// Writes a canonical expression as a textbook prints it. `format.useDecimals` selects 0.7 over
+// 7/10, for problems that were typed with decimals.
+import { createPower, createProduct, createSum } from '../../math/expression/constructors.js';
+import {
+  convertToNode,
+  createNumber,
+  getBase,
+  hasNegativeCoefficient,
+  isIntegerNode,
+  isRadical,
+  isRationalNode,
+  splitCoefficient,
+} from '../../math/expression/nodes.js';
+import { formatExactMagnitude } from './formatRational.js';
+import {
+  formatDelimitedCall,
+  formatFraction,
+  formatFunctionName,
+  formatSymbolName,
+  joinFactors,
+  joinTerms,
+} from './latexHelpers.js';
+
+const MAX_RADICAL_SIGN_INDEX = 6n;
+const TRIGONOMETRIC_PATTERN = /^(sin|cos|tan|cot|sec|csc)h?$/;
+
+const isDelimitedCall = (node) =>
+  node.type === 'call' && formatDelimitedCall(node.name, '') !== null;
+
+/** True for the arguments of `sin x`, `sin 2x`, `ln 2` and `ln|x|`. */
+function isBareArgument({ name, argument }) {
+  if (argument.type === 'symbol' || isDelimitedCall(argument)) return true;
+  if (hasNegativeCoefficient(argument)) return false;
+  if (isIntegerNode(argument)) return argument.key.length <= 6;
+  if (argument.type !== 'product' || !TRIGONOMETRIC_PATTERN.test(name)) return false;
+  const [first, ...others] = argument.factors;
+  return isIntegerNode(first) && others.length === 1 && others[0].type === 'symbol';
+}
+
+function formatCall(node, format, superscript = '') {
+  const argument = formatNode(node.argument, format);
+  if (isDelimitedCall(node)) return formatDelimitedCall(node.name, argument);
+  const name = formatFunctionName(node.name) + superscript;
+  return isBareArgument(node) ? `${name} ${argument}` : `${name}(${argument})`;
+}
+
+/** A fraction in an exponent is written with a slash where its parts are single terms. */
+function formatExponent(exponent, format) {
+  const latex = formatNode(exponent, format);
+  return latex.replace(/^(-?)\\frac\{((?:[^{}+-]|\{\d\})+)\}\{(\d+|[a-z])\}$/i, '$1$2/$3');
+}
+
+function formatPower({ base, exponent }, format) {
+  const rootIndex = isRationalNode(exponent) && exponent.value.n === 1n ? exponent.value.d : null;
+  if (rootIndex !== null && rootIndex <= MAX_RADICAL_SIGN_INDEX) {
+    return `\\sqrt${rootIndex === 2n ? '' : `[${rootIndex}]`}{${formatNode(base, format)}}`;
+  }
+  const superscript = `^{${formatExponent(exponent, format)}}`;
+  if (base.type === 'call' && TRIGONOMETRIC_PATTERN.test(base.name) && isIntegerNode(exponent)) {
+    return formatCall(base, format, superscript);
+  }
+  return formatBase(base, format) + superscript;
+}
+
+function formatFactor(factor, format) {
+  if (factor.type === 'sum') return `(${formatSum(factor, format)})`;
+  if (factor.type === 'power') return formatPower(factor, format);
+  return factor.type === 'call' ? formatCall(factor, format) : formatSymbolName(factor.name);
+}
+
+/** Writes the number `magnitude`, unless it is 1, and then the factors. */
+function formatMultiple(magnitude, factors, format) {
+  const parts = factors.map((factor) => formatFactor(factor, format));
+  return joinFactors(magnitude === '1' && parts.length > 0 ? parts : [magnitude, ...parts]);
+}
+
+function formatFractionPart(magnitude, factors, format) {
+  const isSingleFactor = magnitude === '1' && factors.length === 1;
+  return isSingleFactor
+    ? formatNode(factors[0], format)
+    : formatMultiple(magnitude, factors, format);
+}
+
+function isDivisor(factor) {
+  return factor.type === 'power' && isRationalNode(factor.exponent) && factor.exponent.value.s < 0n;
+}
+
+/** True for x³/3 and (x + 1)/2, and false for ½ ln|x| and ⅓(x + 1)³. */
+function belongsInNumerator(factor) {
+  if (factor.type !== 'sum') return ['symbol', 'rational'].includes(getBase(factor).type);
+  return factor.terms
+    .map(splitCoefficient)
+    .every(
+      ({ coefficient, factors }) =>
+        coefficient.d === 1n &&
+        factors.length <= 1 &&
+        !factors.some(isDivisor) &&
+        factors.every(belongsInNumerator),
+    );
+}
+
+function formatTermMagnitude(term, format) {
+  const { coefficient, factors } = splitCoefficient(term);
+  const decimal = formatExactMagnitude(coefficient, format.useDecimals);
+  const [numerator, denominator] = decimal
+    ? [decimal, '1']
+    : [`${coefficient.n}`, `${coefficient.d}`];
+  const dividends = factors.filter((factor) => !isDivisor(factor));
+  const divisors = factors.filter(isDivisor).map((factor) => createPower(factor, -1));
+
+  if (divisors.length === 0 && decimal) return formatMultiple(decimal, factors, format);
+  if (divisors.length === 0 && !factors.every(belongsInNumerator)) {
+    return formatMultiple(formatFraction(numerator, denominator), factors, format);
+  }
+  return formatFraction(
+    formatFractionPart(numerator, dividends, format),
+    formatFractionPart(denominator, divisors, format),
+  );
+}
+
+/** Returns 2 for 5/2 + √33/2, which is written as one fraction. Returns 1 for other sums. */
+function getSurdDenominator({ terms }, { useDecimals }) {
+  const parts = terms.map(splitCoefficient);
+  const denominator = parts[0].coefficient.d;
+  const isShared = ({ coefficient, factors }) =>
+    coefficient.d === denominator &&
+    factors.every(isRadical) &&
+    !formatExactMagnitude(coefficient, useDecimals);
+  return parts.every(isShared) ? denominator : 1n;
+}
+
+function formatSum(sum, format) {
+  const denominator = sum.isConstant ? getSurdDenominator(sum, format) : 1n;
+  if (denominator > 1n) {
+    const numerator = createSum(createProduct(createNumber(denominator), sum));
+    return formatFraction(formatSum(numerator, format), denominator);
+  }
+  const [first, second] = sum.terms;
+  // 1 − x² reads better than −x² + 1, but a root −1 + √2 keeps the order of its conjugate.
+  const isReversed =
+    sum.terms.length === 2 &&
+    hasNegativeCoefficient(first) &&
+    !hasNegativeCoefficient(second) &&
+    !isRationalNode(first);
+  return joinTerms(
+    (isReversed ? [second, first] : sum.terms).map((term) => formatNode(term, format)),
+  );
+}
+
+function formatNode(node, format) {
+  if (node.type === 'sum') return formatSum(node, format);
+  return (hasNegativeCoefficient(node) ? '-' : '') + formatTermMagnitude(node, format);
+}
+
+/** `value` is a canonical node, a rational or an integer. */
+export function formatLatex(value, format = {}) {
+  return formatNode(convertToNode(value), format);
+}
+
+/** Writes `node` as the base of a power: bracketed unless it is a plain number or a letter. */
+function formatBase(node, format) {
+  const latex = formatNode(node, format);
+  const isAtom = node.type === 'symbol' || isDelimitedCall(node) || /^[\d.]+$/.test(latex);
+  return isAtom ? latex : `(${latex})`;
+}
