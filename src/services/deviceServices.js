@@ -3,10 +3,12 @@ import * as Clipboard from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 
 import { haptics } from '@/services/haptics';
+import { shareText } from '@/services/shareText';
 
 /** Everything the app needs from the device. An entry point passes this object to App. */
 export const deviceServices = {
   storage: AsyncStorage,
+  shareText,
   haptics,
   clipboard: { getText: Clipboard.getStringAsync, setText: Clipboard.setStringAsync },
   createId: randomUUID,

@@ -1,5 +1,14 @@
+import { createJsonStorage } from '@/services/storage/createJsonStorage';
+import { createSavedRepository } from '@/services/storage/createSavedRepository';
+import { createSavedStore } from '@/stores/savedStore';
 import { createSettingsStore } from '@/stores/settingsStore';
 
 export function createStores(services) {
-  return { settingsStore: createSettingsStore(services) };
+  const jsonStorage = createJsonStorage(services);
+  return {
+    settingsStore: createSettingsStore(jsonStorage),
+    savedStore: createSavedStore(createSavedRepository(jsonStorage, services)),
+    // getToolStore fills this map on demand, which keeps the math out of the app's start-up.
+    toolStores: new Map(),
+  };
 }

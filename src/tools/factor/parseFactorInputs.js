@@ -1,0 +1,66 @@
+import { getConstantSign } from '../../math/expression/approximateConstant.js';
+import { simplifyConstant } from '../../math/expression/constantArithmetic.js';
+import { createPower, createQuotient } from '../../math/expression/constructors.js';
+import { createSymbol } from '../../math/expression/nodes.js';
+import { getCoefficients, getDegreeBound } from '../../math/polynomial/getCoefficients.js';
+
+const NOT_QUADRATIC = 'Not quadratic';
+const NOT_HOMOGENEOUS = 'With two letters, use the form ax² + bxy + cy²';
+
+function parseCoefficients(reader) {
+  const [a, b, c] = ['a', 'b', 'c'].map((name) => reader.readConstant(name));
+  if (a && getConstantSign(a) === 0) {
+    // A 0 may be the start of 0.5.
+    return reader.addError('a', NOT_QUADRATIC, { isUnfinished: true });
+  }
+  return { a, b, c, variable: createSymbol('x') };
+}
+
+/** Reads `expression` as ax² + bxy + cy², with y = 1 if there is no second variable. */
+function matchQuadratic(expression, [variable, secondVariable]) {
+  const coefficients = getCoefficients(expression, variable);
+  if (coefficients?.length !== 3) return null;
+  const [c, b, a] = coefficients.map((coefficient, degree) =>
+    createQuotient(coefficient, createPower(secondVariable ?? 1, 2 - degree)),
+  );
+  if (![a, b, c].every((node) => node.isConstant) || getConstantSign(a) === 0) return null;
+  return {
+    a: simplifyConstant(a),
+    b: simplifyConstant(b),
+    c: simplifyConstant(c),
+    variable,
+    secondVariable,
+  };
+}
+
+function parseQuadraticExpression(reader) {
+  const options = { label: 'The expression', maxVariableCount: 2, allowsEquation: true };
+  const parsed = reader.readExpression('expression', options);
+  if (!parsed) return null;
+
+  const { syntax, typedExpression, expression, variables } = parsed;
+  const degree = Math.max(
+    0,
+    ...variables.map((variable) => getDegreeBound(typedExpression, variable)),
+  );
+  if (!(degree >= 2)) return reader.addError('expression', NOT_QUADRATIC, { isUnfinished: true });
+
+  const matches = [variables, [...variables].reverse()]
+    .slice(0, variables.length)
+    .map((orderedVariables) => matchQuadratic(expression, orderedVariables))
+    .filter(Boolean);
+  if (matches.length === 0) {
+    const isTwoLetterQuadratic = variables.length === 2 && degree === 2;
+    const message = isTwoLetterQuadratic ? NOT_HOMOGENEOUS : NOT_QUADRATIC;
+    return reader.addError('expression', message, { isUnfinished: isTwoLetterQuadratic });
+  }
+  // y² − x² is a quadratic in y, which needs no leading minus sign.
+  return { ...(matches.find(({ a }) => getConstantSign(a) > 0) ?? matches[0]), syntax };
+}
+
+/** Returns `{ a, b, c, variable }`, with `secondVariable` and `syntax` where they were typed. */
+export function parseFactorInputs(inputs, reader) {
+  return inputs.mode === 'coefficients'
+    ? parseCoefficients(reader)
+    : parseQuadraticExpression(reader);
+}

@@ -1,0 +1,82 @@
+import { simplifyConstant } from '../../math/expression/constantArithmetic.js';
+import { convertToNode, isIntegerNode } from '../../math/expression/nodes.js';
+import { MathError } from '../../math/MathError.js';
+import { parseDecimal } from '../../math/numbers/rational.js';
+import { normalizeSigns } from '../../math/parser/normalizeText.js';
+import { ParseError } from '../../math/parser/ParseError.js';
+import { parseExpression } from '../../math/parser/parseExpression.js';
+import { formatSyntax } from '../../typesetting/latex/formatSyntax.js';
+import { describeError } from './describeError.js';
+import { getInputAtPath } from './inputPaths.js';
+
+const PLAIN_DECIMAL_PATTERN = /^-?\d{1,30}(\.\d{1,30})?$/;
+const PLAIN_FRACTION_PATTERN = /^-?\d+\/\d+$/;
+
+/**
+ * Reads a tool's fields, and collects what the screen shows about them. Each read method returns
+ * null for a blank or invalid field. Their options are `label`, which names the field in a
+ * message, and `isOptional`, which allows it to be blank.
+ */
+export class FieldReader {
+  /** Field name to message. */
+  errors = {};
+  /** The fields in `errors` whose text looks half typed. */
+  unfinishedFields = [];
+  /** Field name to the LaTeX of how its text was read. */
+  readings = {};
+  /** Tool-specific data that the screen needs whatever the status is. */
+  feedback = undefined;
+  isIncomplete = false;
+  hasDecimals = false;
+
+  constructor(inputs) {
+    this.inputs = inputs;
+  }
+
+  addError(name, message, { isUnfinished = false } = {}) {
+    this.errors[name] = message;
+    if (isUnfinished) this.unfinishedFields.push(name);
+    return null;
+  }
+
+  /** Returns the result of parseExpression, which also receives the remaining options. */
+  readExpression(name, { label = name, isOptional = false, ...parseOptions } = {}) {
+    const text = getInputAtPath(this.inputs, name) ?? '';
+    if (normalizeSigns(text).trim() === '') {
+      if (!isOptional) this.isIncomplete = true;
+      return null;
+    }
+    try {
+      const parsed = parseExpression(text, parseOptions);
+      this.readings[name] = formatSyntax(parsed.syntax);
+      this.hasDecimals ||= parsed.hasDecimals;
+      return parsed;
+    } catch (error) {
+      if (!(error instanceof ParseError || error instanceof MathError)) throw error;
+      return this.addError(name, describeError(error, label), error.details);
+    }
+  }
+
+  /** Returns a simplified constant node. */
+  readConstant(name, options) {
+    const text = normalizeSigns(getInputAtPath(this.inputs, name) ?? '').trim();
+    if (PLAIN_DECIMAL_PATTERN.test(text)) {
+      this.hasDecimals ||= text.includes('.');
+      return convertToNode(parseDecimal(text));
+    }
+    const parsed = this.readExpression(name, { ...options, maxVariableCount: 0 });
+    if (PLAIN_FRACTION_PATTERN.test(text)) delete this.readings[name];
+    return parsed && simplifyConstant(parsed.expression);
+  }
+
+  /** Returns a JavaScript integer from `min` to `max`. */
+  readInteger(name, { min, max, label = name, isOptional }) {
+    const node = this.readConstant(name, { label, isOptional, isIntegerExpected: true });
+    if (node === null) return null;
+    if (isIntegerNode(node) && node.value.gte(min) && node.value.lte(max))
+      return Number(node.value);
+
+    const [from, to] = [min, max].map((limit) => limit.toLocaleString('en-US').replace('-', '−'));
+    return this.addError(name, `${label} must be an integer from ${from} to ${to}`);
+  }
+}

@@ -1,0 +1,38 @@
+import { MAX_TEXT_LENGTH } from '../../math/parser/parseExpression.js';
+import { MAX_NESTING_DEPTH } from '../../math/parser/writeExplicitSource.js';
+
+const DISPLAYED_OPERATORS = { '-': '−', '*': '×', '^': 'power sign' };
+
+const displayToken = (text) => DISPLAYED_OPERATORS[text] ?? text;
+
+function describeVariableCount(label, { names, maxVariableCount }) {
+  const quotedNames = names.map((name) => `“${name}”`).join(', ');
+  if (maxVariableCount === 0) return `${label} must be a number, without ${quotedNames}`;
+  return `${label} can use ${maxVariableCount === 1 ? 'one letter' : 'two letters'}, but it has ${quotedNames}`;
+}
+
+const DESCRIBERS = {
+  missingOperand: (label, { text }) => `${label} needs a number after the ${displayToken(text)}`,
+  missingLeftOperand: (label, { text }) =>
+    `${label} needs a number before the ${displayToken(text)}`,
+  missingOperator: (label, { previousText, text }) =>
+    `${label} needs a sign or a power between “${previousText}” and “${text}”`,
+  unmatchedBracket: (label, { text }) => `${label} has a “${text}” that was never opened`,
+  unexpectedText: (label, { text }) => `${label} can't contain “${text}”`,
+  unknownName: (label, { text }) => `“${text}” in ${label} is not a number or a function`,
+  malformedNumber: (label, { text }) => `“${text}” in ${label} is not a number`,
+  ambiguousComma: (label, { text, readings }) =>
+    `“${text}” in ${label} could mean ${readings[0]} or ${readings[1]}. Type the one you mean.`,
+  tooManyVariables: describeVariableCount,
+  tooLong: (label) => `${label} can have at most ${MAX_TEXT_LENGTH} characters`,
+  tooDeep: (label) =>
+    `${label} can have at most ${MAX_NESTING_DEPTH} levels of brackets and powers`,
+  divisionByZero: (label) => `${label} is undefined: it divides by zero`,
+  outsideDomain: (label) => `Outside domain: ${label} is not a real number`,
+  limitExceeded: (label) => `${label} has a number or a power too large to work out exactly`,
+};
+
+/** Words a ParseError or a MathError for the user. `label` names the field in the sentence. */
+export function describeError(error, label) {
+  return DESCRIBERS[error.code](label, error.details);
+}
