@@ -1,3 +1,4 @@
-const { expo } = require('../app.json');
+const appConfig = require('../app.json');
 
-module.exports = { expo };
+// The app's configuration, with its asset paths made relative to this directory.
+module.exports = JSON.parse(JSON.stringify(appConfig).replaceAll('"./assets/', '"../assets/'));

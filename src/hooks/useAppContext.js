@@ -15,3 +15,7 @@ export function useStores() {
 export function useSettings() {
   return useStore(useStores().settingsStore, (state) => state.settings);
 }
+
+export function useSavedState() {
+  return useStore(useStores().savedStore);
+}

@@ -9,9 +9,14 @@ export const PRESS_DEPTHS = { control: 2, button: 3, card: 4 };
 
 export const SIZES = {
   touchTarget: 44,
+  stepBadge: 26,
+  logo: 34,
   chipHeight: 38,
+  keyHeight: 48,
   controlHeight: 52,
+  minFieldWidth: 72,
   iconBadge: 48,
+  maxDialogWidth: 380,
   maxContentWidth: 560,
 };
 
@@ -20,3 +25,6 @@ export const ICON_SIZES = { small: 16, regular: 20, large: 44 };
 export const DURATIONS_MS = { pressIn: 50, short: 150, long: 250 };
 
 export const OPACITIES = { pressed: 0.6, disabled: 0.45 };
+
+/** The width that a card's padding and border take from its content, both sides together. */
+export const CARD_INSET = 2 * (SPACING.lg + BORDER_WIDTHS.outline);

@@ -14,6 +14,7 @@ export const TEXT_STYLES = {
   brand: { fontFamily: FONT_FAMILIES.heading, fontSize: 24, lineHeight: 30 },
   title: { fontFamily: FONT_FAMILIES.heading, fontSize: 20, lineHeight: 26 },
   section: { fontFamily: FONT_FAMILIES.heading, fontSize: 18, lineHeight: 24 },
+  status: { fontFamily: FONT_FAMILIES.input, fontSize: 18, lineHeight: 26 },
   cardTitle: { fontFamily: FONT_FAMILIES.heading, fontSize: 16, lineHeight: 22 },
   key: { fontFamily: FONT_FAMILIES.control, fontSize: 20, lineHeight: 26 },
   button: { fontFamily: FONT_FAMILIES.control, fontSize: 16, lineHeight: 22 },
@@ -37,10 +38,13 @@ export const TEXT_STYLES = {
 export const FORMULA_SIZES = {
   result: 34,
   resultMinimum: 24,
+  resultList: 28,
+  badge: 24,
   tile: 20,
   key: 20,
   step: 19,
   label: 18,
+  smallKey: 16,
   chip: 16,
 };
 

@@ -47,7 +47,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: SIZES.touchTarget, maxWidth: '100%', justifyContent: 'center' },
+  touchTarget: { maxWidth: '100%', paddingVertical: (SIZES.touchTarget - SIZES.chipHeight) / 2 },
   pill: {
     minWidth: SIZES.touchTarget,
     minHeight: SIZES.chipHeight,

@@ -1,0 +1,43 @@
+import { FieldRow } from '@/Components/Fields/FieldRow';
+import { InputTabs } from '@/Components/Fields/InputTabs';
+import { ResultCard } from '@/Components/Tool/ResultCard';
+import { SolutionSection } from '@/Components/Tool/SolutionSection';
+import { StepsCard } from '@/Components/Tool/StepsCard';
+import { ToolFrame } from '@/Components/Tool/ToolFrame';
+import { useToolInput } from '@/hooks/useToolContext';
+
+const MODES = [
+  {
+    value: 'coefficients',
+    label: 'Coefficients',
+    prompt: 'Enter a, b and c from ax² + bx + c.',
+    fields: ['a', 'b', 'c'].map((name) => ({ name, label: name, latex: name })),
+  },
+  {
+    value: 'expression',
+    label: 'Expression',
+    prompt: 'Type a quadratic expression or equation.',
+    fields: [
+      {
+        name: 'expression',
+        label: 'Quadratic expression',
+        keypad: 'expression',
+        placeholder: 'ax² + bx + c',
+      },
+    ],
+  },
+];
+
+export function FactorView() {
+  const [mode] = useToolInput('mode');
+  const { prompt, fields } = MODES.find(({ value }) => value === mode);
+
+  return (
+    <ToolFrame fieldNames={fields.map(({ name }) => name)}>
+      <InputTabs name="mode" label="Input form" options={MODES} />
+      <FieldRow fields={fields} />
+      <ResultCard prompt={prompt} />
+      <SolutionSection component={StepsCard} />
+    </ToolFrame>
+  );
+}

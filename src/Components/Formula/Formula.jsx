@@ -1,0 +1,77 @@
+import { memo, useMemo } from 'react';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
+
+import { useColors } from '@/hooks/useColors';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { CARD_INSET } from '@/theme/dimensions';
+import { FONT_FAMILIES, FORMULA_SIZES, MAX_FONT_SCALE } from '@/theme/typography';
+import { formatSpeech } from '@/typesetting/formatSpeech';
+import { layoutFormula } from '@/typesetting/layout/layoutFormula';
+
+/**
+ * Typesets `latex`. `size` and `minSize` are keys of FORMULA_SIZES, `color` is a color token's
+ * name, and `suffix` is users' text to append. `inset` is how much of the screen's content width
+ * is unavailable, so that lines break in the first render, without a measuring pass.
+ */
+export const Formula = memo(function Formula({
+  latex,
+  suffix,
+  size = 'step',
+  minSize = size,
+  color = 'textPrimary',
+  inset = CARD_INSET,
+  maxFontScale = MAX_FONT_SCALE,
+  isDecorative = false,
+}) {
+  const colors = useColors();
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const maxWidth = useContentWidth() - inset;
+  const fontSize = FORMULA_SIZES[size] * fontScale;
+  const minFontSize = FORMULA_SIZES[minSize] * fontScale;
+
+  const { width, height, textRuns, paths } = useMemo(
+    () => layoutFormula(latex, { fontSize, minFontSize, maxWidth, suffix }),
+    [latex, fontSize, minFontSize, maxWidth, suffix],
+  );
+  const accessibilityProps = useMemo(() => {
+    if (isDecorative) return { 'aria-hidden': true };
+    const speech = formatSpeech(latex);
+    return { accessible: true, role: 'img', 'aria-label': suffix ? `${speech} ${suffix}` : speech };
+  }, [latex, suffix, isDecorative]);
+
+  const getFill = ({ isSecondary }) => (isSecondary ? colors.textSecondary : colors[color]);
+  const drawing = (
+    <View {...accessibilityProps} style={{ width, height, pointerEvents: 'box-only' }}>
+      <Svg width={width} height={height}>
+        {textRuns.map((run, index) => (
+          <SvgText
+            key={index}
+            x={run.x.join(' ')}
+            y={run.y.join(' ')}
+            fontFamily={FONT_FAMILIES[run.font]}
+            fontSize={run.fontSize}
+            fill={getFill(run)}
+          >
+            {run.text}
+          </SvgText>
+        ))}
+        {paths.map((path, index) => (
+          <Path key={index} d={path.data} fill={getFill(path)} />
+        ))}
+      </Svg>
+    </View>
+  );
+
+  if (width <= maxWidth) return drawing;
+  return (
+    <ScrollView
+      horizontal
+      persistentScrollbar
+      tabIndex={0}
+      style={{ width: maxWidth, flexGrow: 0 }}
+    >
+      {drawing}
+    </ScrollView>
+  );
+});

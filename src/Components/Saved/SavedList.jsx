@@ -1,0 +1,94 @@
+import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { MODULE_CATALOG } from '@/catalog';
+import { Chip } from '@/Components/Controls/Chip';
+import { ChipRow } from '@/Components/Controls/ChipRow';
+import { Icon } from '@/Components/Controls/Icon';
+import { StatusView } from '@/Components/Controls/StatusView';
+import { TextField } from '@/Components/Controls/TextField';
+import { filterCalculations } from '@/Components/Saved/filterCalculations';
+import { SavedRow } from '@/Components/Saved/SavedRow';
+import { SPACING } from '@/theme/dimensions';
+
+const MODULE_OPTIONS = [{ id: null, title: 'All' }, ...MODULE_CATALOG];
+const EMPTY_FILTER = { moduleId: null, query: '' };
+
+function SavedFilter({ filter, onChange }) {
+  const inputRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  return (
+    <View style={styles.filter}>
+      <TextField
+        inputRef={inputRef}
+        aria-label="Search"
+        placeholder="Search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        leading={<Icon name="search" color="textSecondary" />}
+        isActive={isFocused}
+        value={filter.query}
+        onChangeText={(query) => onChange({ ...filter, query })}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+      />
+      <ChipRow isScrollable label="Module">
+        {MODULE_OPTIONS.map(({ id, title }) => (
+          <Chip
+            key={title}
+            label={title}
+            isSelected={id === filter.moduleId}
+            onPress={() => onChange({ ...filter, moduleId: id })}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+export function SavedList({ calculations, onAction }) {
+  const insets = useSafeAreaInsets();
+  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const appliedFilter = useDeferredValue(filter);
+  const matches = useMemo(
+    () => filterCalculations(calculations, appliedFilter),
+    [calculations, appliedFilter],
+  );
+  const renderRow = useCallback(
+    ({ item }) => <SavedRow calculation={item} onAction={onAction} />,
+    [onAction],
+  );
+
+  return (
+    <>
+      <SavedFilter filter={filter} onChange={setFilter} />
+      {matches.length === 0 ? (
+        <StatusView
+          icon="search"
+          message="Nothing saved matches."
+          detail="Try another word or module."
+          action={{ label: 'Show everything', onPress: () => setFilter(EMPTY_FILTER) }}
+        />
+      ) : (
+        <FlatList
+          data={matches}
+          renderItem={renderRow}
+          initialNumToRender={8}
+          maxToRenderPerBatch={4}
+          windowSize={7}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + SPACING.lg }]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  list: { gap: SPACING.md, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,100 @@
+import { memo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { TOOL_CATALOG } from '@/catalog';
+import { AppText } from '@/Components/Controls/AppText';
+import { FlatPressable } from '@/Components/Controls/FlatPressable';
+import { Icon } from '@/Components/Controls/Icon';
+import { IconBadge } from '@/Components/Controls/IconBadge';
+import { RaisedPressable } from '@/Components/Controls/RaisedPressable';
+import { ThemeProvider } from '@/Components/Controls/ThemeProvider';
+import { formatSavedDate } from '@/Components/Saved/formatSavedDate';
+import { ResultSummary } from '@/Components/Saved/ResultSummary';
+import { useServices } from '@/hooks/useAppContext';
+import { useColors } from '@/hooks/useColors';
+import { RADII, SPACING } from '@/theme/dimensions';
+
+const ACCESSIBILITY_ACTIONS = [
+  { name: 'rename', label: 'Rename' },
+  { name: 'delete', label: 'Delete' },
+];
+
+function DeleteAction({ title, onPress }) {
+  const colors = useColors();
+  return (
+    <FlatPressable
+      aria-label={`Delete ${title}`}
+      onPress={onPress}
+      style={[styles.deleteAction, { backgroundColor: colors.errorText }]}
+    >
+      <Icon name="trash-2" color="textOnAccent" />
+      <AppText variant="chip" color="textOnAccent">
+        Delete
+      </AppText>
+    </FlatPressable>
+  );
+}
+
+/** `onAction` receives 'open', 'rename' or 'delete', and the calculation. */
+export const SavedRow = memo(function SavedRow({ calculation, onAction }) {
+  const { getCurrentDate } = useServices();
+  const swipeableRef = useRef(null);
+  const { title, resultSummary, createdAt } = calculation;
+  const tool = TOOL_CATALOG[calculation.tool];
+  const dateText = formatSavedDate(new Date(createdAt), getCurrentDate());
+
+  function requestDeletion() {
+    swipeableRef.current.close();
+    onAction('delete', calculation);
+  }
+
+  return (
+    <Swipeable
+      ref={swipeableRef}
+      overshootRight={false}
+      renderRightActions={() => <DeleteAction title={title} onPress={requestDeletion} />}
+    >
+      <RaisedPressable
+        aria-label={`${title}. ${resultSummary}. ${tool.title}, ${dateText}`}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        radius={RADII.card}
+        onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName, calculation)}
+        onPress={() => onAction('open', calculation)}
+        onLongPress={() => onAction('rename', calculation)}
+        style={styles.row}
+        faceStyle={styles.face}
+      >
+        <ThemeProvider moduleId={tool.moduleId}>
+          <IconBadge {...tool.badge} />
+        </ThemeProvider>
+        <View style={styles.flexible}>
+          <View style={styles.titleLine}>
+            <AppText variant="cardTitle" numberOfLines={1} style={styles.flexible}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1}>
+              {dateText}
+            </AppText>
+          </View>
+          <ResultSummary calculation={calculation} color="textSecondary" />
+        </View>
+      </RaisedPressable>
+    </Swipeable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: SPACING.lg },
+  face: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  flexible: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  deleteAction: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xxs,
+    marginRight: SPACING.lg,
+    paddingHorizontal: SPACING.xl,
+    borderRadius: RADII.card,
+  },
+});

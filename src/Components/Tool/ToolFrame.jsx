@@ -1,0 +1,55 @@
+import { useEffect, useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+
+import { Screen } from '@/Components/Controls/Screen';
+import { Keypad } from '@/Components/Keypad/Keypad';
+import { ExamplesSheet } from '@/Components/Tool/ExamplesSheet';
+import { ToolActionBar } from '@/Components/Tool/ToolActionBar';
+import { ToolHeader } from '@/Components/Tool/ToolHeader';
+import { useActiveFieldScroll } from '@/hooks/useActiveFieldScroll';
+import { useEditorState, useToolContext } from '@/hooks/useToolContext';
+import { SPACING } from '@/theme/dimensions';
+
+function ToolFooter() {
+  const layout = useEditorState((state) => state.layout);
+  return layout ? <Keypad layout={layout} /> : <ToolActionBar />;
+}
+
+/**
+ * The frame of every tool: header, scrolling `children`, and the keypad or the Share and Save bar.
+ * `fieldNames` is the order for the Next key. `sheet` is a Sheet to show over the frame.
+ */
+export function ToolFrame({ fieldNames, sheet, children }) {
+  const { editorStore } = useToolContext();
+  const { scrollViewProps, contentRef } = useActiveFieldScroll();
+  const [showsExamples, setShowsExamples] = useState(false);
+  const hasSheet = showsExamples || Boolean(sheet);
+
+  useEffect(() => editorStore.setState({ fieldNames }), [editorStore, fieldNames]);
+  useEffect(() => {
+    if (hasSheet) editorStore.getState().stopEditing();
+  }, [editorStore, hasSheet]);
+
+  return (
+    <>
+      <KeyboardAvoidingView behavior="padding" aria-hidden={hasSheet} style={styles.frame}>
+        <Screen>
+          <ToolHeader onExamplesPress={() => setShowsExamples(true)} />
+          <ScrollView keyboardShouldPersistTaps="always" {...scrollViewProps}>
+            <View ref={contentRef} collapsable={false} style={styles.content}>
+              {children}
+            </View>
+          </ScrollView>
+          <ToolFooter />
+        </Screen>
+      </KeyboardAvoidingView>
+      {showsExamples ? <ExamplesSheet onClose={() => setShowsExamples(false)} /> : sheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,5 @@
+import { FactorView } from '@/Components/Factor/FactorView';
+
+export const TOOL_VIEWS = {
+  factor: FactorView,
+};

@@ -1,0 +1,66 @@
+import { useCallback, useEffect, useRef } from 'react';
+
+import { useToolContext } from '@/hooks/useToolContext';
+import { SPACING } from '@/theme/dimensions';
+
+const MARGIN = SPACING.sm;
+// Leaves room for one line of error text under the field.
+const MESSAGE_HEIGHT = SPACING.xl;
+
+function measureSpan(view, ancestor) {
+  return new Promise((resolve) => {
+    if (!view || !ancestor) {
+      resolve(null);
+      return;
+    }
+    view.measureLayout(
+      ancestor,
+      (left, top, width, height) => resolve({ top: top - MARGIN, bottom: top + height + MARGIN }),
+      () => resolve(null),
+    );
+  });
+}
+
+/** Returns the offset nearest to `offset` that shows the field, and the answer too if both fit. */
+function getScrollOffset({ offset, height }, field, answer) {
+  const both = {
+    top: Math.min(field.top, answer.top),
+    bottom: Math.max(field.bottom, answer.bottom),
+  };
+  const span = both.bottom - both.top <= height ? both : field;
+  return Math.max(0, Math.min(span.top, Math.max(offset, span.bottom - height)));
+}
+
+/** Returns the props for a tool's ScrollView and content that keep the edited field in view. */
+export function useActiveFieldScroll() {
+  const { editorStore, answerRef } = useToolContext();
+  const scrollViewRef = useRef(null);
+  const contentRef = useRef(null);
+  const viewportRef = useRef({ offset: 0, height: 0 });
+
+  const revealActiveField = useCallback(async () => {
+    const fieldView = editorStore.getState().getActiveHandle()?.containerRef.current;
+    const fieldSpan = await measureSpan(fieldView, contentRef.current);
+    if (!fieldSpan) return;
+    const field = { top: fieldSpan.top, bottom: fieldSpan.bottom + MESSAGE_HEIGHT };
+    const answer = await measureSpan(answerRef.current, contentRef.current);
+    const y = getScrollOffset(viewportRef.current, field, answer ?? field);
+    scrollViewRef.current?.scrollTo({ y, animated: false });
+  }, [editorStore, answerRef]);
+
+  useEffect(() => editorStore.subscribe(revealActiveField), [editorStore, revealActiveField]);
+
+  const scrollViewProps = {
+    ref: scrollViewRef,
+    scrollEventThrottle: 16,
+    onContentSizeChange: revealActiveField,
+    onScroll({ nativeEvent }) {
+      viewportRef.current.offset = nativeEvent.contentOffset.y;
+    },
+    onLayout({ nativeEvent }) {
+      viewportRef.current.height = nativeEvent.layout.height;
+      revealActiveField();
+    },
+  };
+  return { scrollViewProps, contentRef };
+}
