@@ -36,6 +36,7 @@ export default {
       ...sharedOptions,
       displayName: 'logic',
       testEnvironment: 'node',
+      setupFiles: ['<rootDir>/test/setupPropertyTests.js'],
       testMatch: ['<rootDir>/{src,test,dev}/**/*.test.js'],
     },
     createPlatformProject('ios'),

@@ -1,5 +1,16 @@
+import { Platform, ReactNativeVersion } from 'react-native';
+
+jest.useFakeTimers();
+
+// The preset reports version 1000.0.0, and libraries choose their APIs by this value.
+Platform.constants.reactNativeVersion = ReactNativeVersion;
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+}));
