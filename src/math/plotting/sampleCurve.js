@@ -1,0 +1,168 @@
+// Adaptive sampling. The x range is cut into cells a few points wide, and a cell is split further
+// only where the curve bends. Lengths are in screen points.
+import { narrowBoundary } from '../numerics/bisection.js';
+import { clampValue, scaleViewport } from './viewport.js';
+
+const CELL_WIDTH = 8;
+const MAX_SPLIT_DEPTH = 4;
+const TOLERANCE = 0.1;
+/** An uneven split keeps the samples from falling in step with a periodic function. */
+const SPLIT_FRACTION = 0.46;
+const MIN_JUMP_HEIGHT = 2;
+const BISECTION_STEP_COUNT = 48;
+const BREAKPOINT_GAP = 1e-7;
+/** A cell in which the curve turns this often is too dense to resolve, and is filled instead. */
+const DENSE_REVERSAL_COUNT = 5;
+const DENSE_STROKE_COUNT = 4;
+const AREA_CLAMP_FACTOR = 0.99;
+
+function countReversals(samples) {
+  let reversalCount = 0;
+  let direction = 0;
+  for (let index = 1; index < samples.length; index += 1) {
+    const nextDirection = Math.sign(samples[index].y - samples[index - 1].y) || direction;
+    if (nextDirection * direction < 0) reversalCount += 1;
+    direction = nextDirection;
+  }
+  return reversalCount;
+}
+
+class CurveSampler {
+  polylines = [];
+  /** The sample at the end of the last polyline. */
+  lastSample = null;
+
+  constructor(evaluate, { xMin, xMax, yMin, yMax }, { width, height }) {
+    this.evaluate = evaluate;
+    this.yMin = yMin;
+    this.yMax = yMax;
+    this.xPerPoint = (xMax - xMin) / width;
+    this.yPerPoint = (yMax - yMin) / height;
+  }
+
+  /** `followsChord` is set once the curve is known to be straight from the previous sample. */
+  createSample(x) {
+    return { x, y: clampValue(this.evaluate(x), this.yMin, this.yMax), followsChord: false };
+  }
+
+  addSegment(start, end) {
+    const isOutOfRange = start.y === end.y && (end.y === this.yMin || end.y === this.yMax);
+    if (isOutOfRange) return;
+    if (start !== this.lastSample) this.polylines.push([start.x, start.y]);
+    this.polylines[this.polylines.length - 1].push(end.x, end.y);
+    this.lastSample = end;
+  }
+
+  /** Appends the samples after `start`, up to and including `end`. */
+  splitInterval(start, end, depth, samples) {
+    if (depth < MAX_SPLIT_DEPTH) {
+      const middle = this.createSample(start.x + SPLIT_FRACTION * (end.x - start.x));
+      const deviation = middle.y - start.y - SPLIT_FRACTION * (end.y - start.y);
+      end.followsChord = Math.abs(deviation) <= TOLERANCE * this.yPerPoint;
+      if (!end.followsChord && ![start.y, middle.y, end.y].every(Number.isNaN)) {
+        this.splitInterval(start, middle, depth + 1, samples);
+        this.splitInterval(middle, end, depth + 1, samples);
+        return;
+      }
+    }
+    samples.push(end);
+  }
+
+  findDomainEdge(inside, outside) {
+    const isDefined = (x) => !Number.isNaN(this.evaluate(x));
+    return this.createSample(narrowBoundary(isDefined, inside.x, outside.x).inside);
+  }
+
+  /** Follows the steeper half. Its rise vanishes on a continuous curve, and remains at a jump. */
+  findJump(start, end) {
+    for (let step = 0; step < BISECTION_STEP_COUNT; step += 1) {
+      if (Math.abs(end.y - start.y) < MIN_JUMP_HEIGHT * this.yPerPoint) return null;
+      const middle = this.createSample((start.x + end.x) / 2);
+      if (Number.isNaN(middle.y)) {
+        return [this.findDomainEdge(start, middle), this.findDomainEdge(end, middle)];
+      }
+      if (Math.abs(middle.y - start.y) > Math.abs(end.y - middle.y)) end = middle;
+      else start = middle;
+    }
+    return [start, end];
+  }
+
+  joinSamples(start, end) {
+    if (Number.isNaN(start.y)) {
+      if (!Number.isNaN(end.y)) this.addSegment(this.findDomainEdge(end, start), end);
+    } else if (Number.isNaN(end.y)) {
+      this.addSegment(start, this.findDomainEdge(start, end));
+    } else {
+      const jump = end.followsChord ? null : this.findJump(start, end);
+      if (jump) this.addSegment(start, jump[0]);
+      this.addSegment(jump ? jump[1] : start, end);
+    }
+  }
+
+  fillCell(start, end, samples) {
+    const values = samples.map(({ y }) => y).filter(Number.isFinite);
+    const [min, max] = [Math.min(...values), Math.max(...values)];
+    for (let index = 0; index < DENSE_STROKE_COUNT; index += 1) {
+      const x = start.x + ((index + 0.5) / DENSE_STROKE_COUNT) * (end.x - start.x);
+      this.addSegment({ x, y: min }, { x, y: max });
+    }
+  }
+
+  addCell(start, end) {
+    const samples = [start];
+    this.splitInterval(start, end, 0, samples);
+    if (samples.length > DENSE_REVERSAL_COUNT && countReversals(samples) >= DENSE_REVERSAL_COUNT) {
+      this.fillCell(start, end, samples);
+      return;
+    }
+    for (let index = 1; index < samples.length; index += 1) {
+      this.joinSamples(samples[index - 1], samples[index]);
+    }
+  }
+
+  addBranch(from, to) {
+    const cellCount = Math.ceil((to - from) / (CELL_WIDTH * this.xPerPoint));
+    let start = this.createSample(from);
+    for (let index = 1; index <= cellCount; index += 1) {
+      const end = this.createSample(from + ((to - from) * index) / cellCount);
+      this.addCell(start, end);
+      start = end;
+    }
+  }
+}
+
+/**
+ * Returns the part of a curve inside `viewport` as polylines, each a flat list `[x0, y0, x1, …]`
+ * in plot coordinates. A polyline ends at a pole, a jump, the edge of the domain, and at each x in
+ * `breakpoints`.
+ */
+export function sampleCurve({ evaluate, breakpoints = [] }, viewport, size) {
+  const sampler = new CurveSampler(evaluate, viewport, size);
+  const gap = BREAKPOINT_GAP * sampler.xPerPoint;
+  const visibleBreakpoints = breakpoints
+    .filter((x) => x > viewport.xMin && x < viewport.xMax)
+    .sort((left, right) => left - right);
+
+  let from = viewport.xMin;
+  for (const breakpoint of visibleBreakpoints) {
+    sampler.addBranch(from, breakpoint - gap);
+    from = breakpoint + gap;
+  }
+  sampler.addBranch(from, viewport.xMax);
+  return sampler.polylines;
+}
+
+/** Returns the outlines of the region between a curve and the x-axis, from `from` to `to`. */
+export function sampleArea({ evaluate, from, to }, viewport, size) {
+  // The sampler drops what lies past the y range, but the area under that part is still visible.
+  const { yMin, yMax } = scaleViewport(viewport, AREA_CLAMP_FACTOR);
+  const sampler = new CurveSampler((x) => clampValue(evaluate(x), yMin, yMax), viewport, size);
+  sampler.addBranch(
+    Math.max(Math.min(from, to), viewport.xMin),
+    Math.min(Math.max(from, to), viewport.xMax),
+  );
+  const baseline = clampValue(0, yMin, yMax);
+  return sampler.polylines.map((polyline) =>
+    [polyline[0], baseline].concat(polyline, [polyline[polyline.length - 2], baseline]),
+  );
+}
