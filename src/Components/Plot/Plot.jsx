@@ -1,9 +1,15 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Card } from '@/Components/Controls/Card';
 import { PlotGrid } from '@/Components/Plot/PlotGrid';
 import { PlotShapes } from '@/Components/Plot/PlotShapes';
+import { PointCallout } from '@/Components/Plot/PointCallout';
 import { usePlotCamera } from '@/Components/Plot/usePlotCamera';
+import { usePlotGesture } from '@/Components/Plot/usePlotGesture';
+import { usePointSelection } from '@/Components/Plot/usePointSelection';
+import { ZoomControls } from '@/Components/Plot/ZoomControls';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { equalizeScales, projectX, projectY } from '@/math/plotting/viewport';
 import { BORDER_WIDTHS } from '@/theme/dimensions';
@@ -11,6 +17,11 @@ import { BORDER_WIDTHS } from '@/theme/dimensions';
 const DEFAULT_HEIGHT = 200;
 const BORDER_INSET = 2 * BORDER_WIDTHS.outline;
 const NO_SHAPES = [];
+
+/** Returns the `{ width, height }` inside the border of a Plot of `height`. */
+export function usePlotSize(height) {
+  return { width: useContentWidth() - BORDER_INSET, height: height - BORDER_INSET };
+}
 
 /**
  * A coordinate plane in a card as wide as the screen's content. Coordinates are numbers, and each
@@ -25,9 +36,14 @@ const NO_SHAPES = [];
  * - `asymptotes`: `[{ x, color }]` for vertical and `[{ y, color }]` for horizontal dashed lines
  * - `areas`: `[{ evaluate, from, to, color }]`, shaded to the x-axis. A bound may be infinite.
  * - `hasEqualScales`: widens one range, so that angles are true
- * - `isInteractive`: adds drag, pinch, tracing and the zoom buttons
  * - `xTickUnit`: 'number', 'pi' or 'degree'
  * - `renderOverlay({ toScreenX, toScreenY })`: more SVG elements, for a plot that is not interactive
+ *
+ * `isInteractive` adds drag, pinch and tracing. Such a plot also takes:
+ * - `hasZoomControls`: false hides the buttons
+ * - `findFeatures({ xMin, xMax })`: returns `{ points, asymptotes }` for wherever the view has moved
+ * - `formatPoint(point)`: returns the LaTeX for a tapped or traced point
+ * - `resetKey`: a change returns the view to `viewport`
  */
 export function Plot({
   description,
@@ -38,29 +54,53 @@ export function Plot({
   asymptotes = NO_SHAPES,
   areas = NO_SHAPES,
   hasEqualScales = false,
-  isInteractive = false,
   xTickUnit = 'number',
   renderOverlay,
+  isInteractive = false,
+  hasZoomControls = isInteractive,
+  findFeatures,
+  formatPoint = (point) => point.latex,
+  resetKey,
 }) {
-  const size = { width: useContentWidth() - BORDER_INSET, height: height - BORDER_INSET };
-  const homeViewport = hasEqualScales ? equalizeScales(viewport, size) : viewport;
-  const { camera, region } = usePlotCamera(homeViewport, size, isInteractive);
+  const size = usePlotSize(height);
+  const { homeViewport, camera, region } = usePlotCamera(
+    hasEqualScales ? equalizeScales(viewport, size) : viewport,
+    size,
+    { isInteractive, resetKey },
+  );
+  const features = useMemo(
+    () => findFeatures?.(region.viewport) ?? { points, asymptotes },
+    [findFeatures, region, points, asymptotes],
+  );
+  const { selectedPoint, handlers } = usePointSelection(camera, curves, features.points);
+  const gesture = usePlotGesture(camera, isInteractive, handlers);
+  const selectedLatex = selectedPoint && formatPoint(selectedPoint);
 
   return (
     <Card style={[styles.card, { height }]}>
-      <View accessible role="img" aria-label={description} style={size}>
-        <PlotGrid camera={camera} region={region} xTickUnit={xTickUnit} />
-        <PlotShapes {...{ camera, region, curves, points, asymptotes, areas }}>
-          {renderOverlay?.({
-            toScreenX: (x) => projectX(x, homeViewport, size),
-            toScreenY: (y) => projectY(y, homeViewport, size),
-          })}
-        </PlotShapes>
-      </View>
+      <GestureDetector gesture={gesture} touchAction={isInteractive ? 'none' : 'pan-y'}>
+        <View accessible role="img" aria-label={description} collapsable={false} style={size}>
+          <View aria-hidden style={styles.drawing}>
+            <PlotGrid camera={camera} region={region} xTickUnit={xTickUnit} />
+            <PlotShapes camera={camera} region={region} curves={curves} areas={areas} {...features}>
+              {renderOverlay?.({
+                toScreenX: (x) => projectX(x, homeViewport, size),
+                toScreenY: (y) => projectY(y, homeViewport, size),
+              })}
+            </PlotShapes>
+          </View>
+        </View>
+      </GestureDetector>
+      {hasZoomControls && <ZoomControls camera={camera} homeViewport={homeViewport} />}
+      {selectedLatex && (
+        <PointCallout camera={camera} point={selectedPoint} latex={selectedLatex} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
+  // On Android, an SVG that takes touches hit-tests each of its paths.
+  drawing: { flex: 1, pointerEvents: 'none' },
 });

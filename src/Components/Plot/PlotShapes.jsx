@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
+import { resolvePlotColor } from '@/Components/Plot/plotColors';
 import { PlotPath } from '@/Components/Plot/PlotPath';
 import { useColors } from '@/hooks/useColors';
 import { formatLinePath, formatMarkerPath, formatPolylinePath } from '@/math/plotting/pathData';
@@ -25,11 +26,6 @@ const CURVE_PROPS = {
 const DASHED_CURVE_PROPS = { strokeWidth: 2, strokeDasharray: [6, 7] };
 const MARKER_PROPS = { testID: 'plot-markers', formatPath: formatMarkerPath, strokeWidth: 2.5 };
 
-/** `color` is a key of `colors.series` or the name of a color token. */
-export function resolvePlotColor(colors, color = 'accent') {
-  return colors.series[color] ?? colors[color];
-}
-
 /** Returns `[color, coordinates]` pairs. Only coordinates are kept, because a worklet copies them. */
 function groupByColor(shapes) {
   return [...new Set(shapes.map(({ color }) => color))].map((color) => [
@@ -38,9 +34,10 @@ function groupByColor(shapes) {
   ]);
 }
 
-function addAsymptoteBreakpoints({ evaluate, color, breakpoints = [] }, asymptotes) {
+function addAsymptoteBreakpoints(curve, asymptotes) {
+  const { color, breakpoints = [] } = curve;
   const poles = asymptotes.filter((line) => line.color === color && line.x !== undefined);
-  return { evaluate, breakpoints: [...breakpoints, ...poles.map(({ x }) => x)] };
+  return { ...curve, breakpoints: [...breakpoints, ...poles.map(({ x }) => x)] };
 }
 
 /** The areas, asymptotes, curves and markers of a Plot, sampled over `region`. */

@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { useAnimatedReaction, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { scaleViewport } from '@/math/plotting/viewport';
@@ -24,33 +24,49 @@ function needsResampling(live, sampled) {
   );
 }
 
-/**
- * Returns:
- * - `camera`: the plot's `size`, and the shared value `liveViewport` that every shape follows
- * - `region`: the `{ viewport, size }` to sample, which React updates only now and then
- */
-export function usePlotCamera({ xMin, xMax, yMin, yMax }, { width, height }, isInteractive) {
-  const homeViewport = useMemo(() => ({ xMin, xMax, yMin, yMax }), [xMin, xMax, yMin, yMax]);
-  const liveViewport = useSharedValue(homeViewport);
-  const [movedViewport, setMovedViewport] = useState(null);
-  const sampledViewport = movedViewport ?? homeViewport;
+/** Copies the shared value `movedViewport` to React state each time that it has moved far. */
+function useThrottledViewport(movedViewport) {
+  const [viewport, setViewport] = useState(null);
+  const lastSentViewport = useSharedValue(null);
 
-  useEffect(() => liveViewport.set(homeViewport), [liveViewport, homeViewport]);
   useAnimatedReaction(
-    () => isInteractive && needsResampling(liveViewport.get(), sampledViewport),
-    (isNeeded, wasNeeded) => {
-      if (isNeeded && !wasNeeded) scheduleOnRN(setMovedViewport, liveViewport.get());
+    () => movedViewport.get(),
+    (current) => {
+      const lastSent = lastSentViewport.get();
+      const hasChanged =
+        current && lastSent ? needsResampling(current, lastSent) : current !== lastSent;
+      if (!hasChanged) return;
+      lastSentViewport.set(current);
+      scheduleOnRN(setViewport, current);
     },
   );
+  return viewport;
+}
 
-  const camera = useMemo(
-    () => ({ liveViewport, size: { width, height } }),
-    [liveViewport, width, height],
-  );
+/**
+ * Returns:
+ * - `homeViewport`: the requested viewport, with an identity that changes only with its bounds
+ * - `camera`: the plot's `size` and two shared values. Gestures set `movedViewport`, which is null
+ *   until then and after `resetKey` changes. Every shape follows `liveViewport`.
+ * - `region`: the `{ viewport, size }` to sample. It changes only when the view has moved far.
+ */
+export function usePlotCamera(viewport, { width, height }, { isInteractive, resetKey }) {
+  const { xMin, xMax, yMin, yMax } = viewport;
+  const homeViewport = useMemo(() => ({ xMin, xMax, yMin, yMax }), [xMin, xMax, yMin, yMax]);
+  const movedViewport = useSharedValue(null);
+  const liveViewport = useDerivedValue(() => movedViewport.get() ?? homeViewport);
+  useEffect(() => movedViewport.set(null), [movedViewport, resetKey]);
+
+  const sampledViewport = useThrottledViewport(movedViewport) ?? homeViewport;
   const region = useMemo(() => {
     const factor = isInteractive ? INTERACTIVE_REGION_FACTOR : STATIC_REGION_FACTOR;
     const size = { width: factor * width, height: factor * height };
     return { viewport: scaleViewport(sampledViewport, factor), size };
   }, [sampledViewport, width, height, isInteractive]);
-  return { camera, region };
+
+  const camera = useMemo(
+    () => ({ liveViewport, movedViewport, size: { width, height } }),
+    [liveViewport, movedViewport, width, height],
+  );
+  return { homeViewport, camera, region };
 }

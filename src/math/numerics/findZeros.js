@@ -7,6 +7,10 @@ const DEFAULT_MAX_COUNT = 200;
 const PROBE_DISTANCE = 1e-6;
 const MERGE_DISTANCE = 1e-7;
 const SNAP_DISTANCE = 1e-12;
+const NOISE_BAND_DISTANCE = 1e-3;
+const WIDE_PROBE_DISTANCE = 0.1;
+/** Values below this, and below this fraction of |f| at WIDE_PROBE_DISTANCE, are rounding noise. */
+const NOISE_LEVEL = 1e-9;
 /** The most that |f| at a zero may be, as a fraction of |f| at PROBE_DISTANCE from it. */
 const MAX_RESIDUAL_RATIO = 0.1;
 /** A multiple of this is exact as a double, so a function undefined there has a true hole. */
@@ -41,20 +45,39 @@ function findCandidates(evaluate, previous, sample, next) {
   return isMinimum ? findMinimumCandidates(evaluate, previous, sample, next) : [];
 }
 
+/** Returns the larger finite |f| at `distance` to either side of `x`, or 0 if neither is finite. */
+function measureNearbyValue(evaluate, x, distance) {
+  const values = [evaluate(x - distance), evaluate(x + distance)].filter(Number.isFinite);
+  return Math.max(0, ...values.map(Math.abs));
+}
+
+/** Around the triple zero of x³ − 3x² + 3x − 1, a wide band of values is only rounding noise. */
+function isRoundingNoise(evaluate, x, magnitude) {
+  const nearbyValue = measureNearbyValue(evaluate, x, WIDE_PROBE_DISTANCE * magnitude);
+  return Math.abs(evaluate(x)) < NOISE_LEVEL * Math.min(1, nearbyValue);
+}
+
 /** |f| falls to nothing at a zero. It grows at a pole, and stays level at a jump. */
 function isZero(evaluate, x, magnitude) {
   const snapped = snapToShortDecimal(x, SNAP_DISTANCE * magnitude);
-  if (snapped % EXACT_BINARY_UNIT === 0 && !Number.isFinite(evaluate(snapped))) return false;
-  const residual = Math.abs(evaluate(x));
-  return [-1, 1].some((side) => {
-    const nearbyValue = evaluate(x + side * PROBE_DISTANCE * magnitude);
-    return Number.isFinite(nearbyValue) && residual <= MAX_RESIDUAL_RATIO * Math.abs(nearbyValue);
-  });
+  const testedX = snapped % EXACT_BINARY_UNIT === 0 ? snapped : x;
+  const nearbyValue = measureNearbyValue(evaluate, x, PROBE_DISTANCE * magnitude);
+  return (
+    Math.abs(evaluate(testedX)) < MAX_RESIDUAL_RATIO * nearbyValue ||
+    isRoundingNoise(evaluate, testedX, magnitude)
+  );
 }
 
+/** Prefers 1 to 0.99999999 where the function cannot tell them apart. */
 function snapZero(evaluate, x, magnitude) {
-  const snapped = snapToShortDecimal(x, MERGE_DISTANCE * magnitude);
-  return Math.abs(evaluate(snapped)) <= Math.abs(evaluate(x)) ? snapped : x;
+  const isEquivalent = (snapped) =>
+    Math.abs(evaluate(snapped)) <= Math.abs(evaluate(x)) &&
+    (Math.abs(snapped - x) <= SNAP_DISTANCE * magnitude ||
+      isRoundingNoise(evaluate, (snapped + x) / 2, magnitude));
+  const candidates = [NOISE_BAND_DISTANCE, MERGE_DISTANCE].map((distance) =>
+    snapToShortDecimal(x, distance * magnitude),
+  );
+  return candidates.find(isEquivalent) ?? x;
 }
 
 /**

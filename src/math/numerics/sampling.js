@@ -1,3 +1,5 @@
+import { range } from 'd3-array';
+
 const MAX_DIGIT_COUNT = 15;
 const ORIGIN_GRID_RATIO = 1.1;
 const ORIGIN_GRID_START = 0.01;
@@ -21,17 +23,33 @@ function createOriginGrid(uniformStep) {
   return grid;
 }
 
-/** Returns `{ x, y }` samples in ascending order: a uniform grid, refined near 0 if it is coarse. */
+/** An irregular offset below half a step, so that no period falls in step with the grid. */
+function getJitter(index) {
+  return ((index * index * Math.SQRT2) % 1) / 2;
+}
+
+/** Returns `{ x, y }` samples in ascending order: an almost even grid, refined near 0 if coarse. */
 export function sampleFunction(evaluate, from, to, intervalCount) {
   const step = (to - from) / intervalCount;
-  let grid = [];
-  for (let index = 0; index < intervalCount; index += 1) {
-    grid.push(from + ((to - from) * index) / intervalCount);
-  }
+  let grid = range(intervalCount).map((index) => from + step * (index + getJitter(index)));
   grid.push(to);
   if (step > MAX_STEP_NEAR_ORIGIN) {
     const originGrid = createOriginGrid(step).filter((x) => x > from && x < to);
     grid = grid.concat(originGrid).sort((left, right) => left - right);
   }
   return grid.map((x) => ({ x, y: evaluate(x) }));
+}
+
+/**
+ * Returns `{ x, periodCount }` for each x = start + periodCount · period from `from` to `to`, or
+ * none of them if there are more than `maxCount`.
+ */
+export function listRepetitions(start, period, from, to, maxCount = Infinity) {
+  const firstCount = Math.ceil((from - start) / period);
+  const lastCount = Math.floor((to - start) / period);
+  if (lastCount - firstCount >= maxCount) return [];
+  return range(firstCount, lastCount + 1).map((periodCount) => ({
+    x: start + periodCount * period,
+    periodCount,
+  }));
 }

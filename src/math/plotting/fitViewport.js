@@ -1,5 +1,6 @@
-import { extent, quantileSorted, range } from 'd3-array';
+import { extent, maxIndex, quantileSorted, range } from 'd3-array';
 
+import { narrowMinimum } from '../numerics/bisection.js';
 import { MIN_RELATIVE_SPAN, clampValue } from './viewport.js';
 
 const SAMPLE_COUNT = 120;
@@ -9,27 +10,39 @@ const OUTLIER_FRACTION = 0.1;
 const OUTLIER_DISTANCE = 0.5;
 /** How far past its features a curve is followed, in spans of the features. */
 const FEATURE_DISTANCE = 2;
-const MARGIN_FRACTION = 0.15;
+const MARGIN_FRACTION = 0.25;
 const MAX_MAGNITUDE = 1e100;
 const MIN_MAGNITUDE = 1e-100;
 
 const isDrawable = (y) => Math.abs(y) <= MAX_MAGNITUDE;
 
-/** Returns `[min, max]` of a curve without the values beside its poles, or [] if it has none. */
-function findOrdinaryRange(evaluate, xMin, xMax) {
-  const values = range(SAMPLE_COUNT + 1)
-    .map((index) => evaluate(xMin + ((xMax - xMin) * index) / SAMPLE_COUNT))
-    .filter(isDrawable)
-    .sort((left, right) => left - right);
-  if (values.length === 0) return [];
+/**
+ * Returns the value at the highest (`sign` 1) or lowest (`sign` −1) of `samples` if the curve turns
+ * smoothly there. Returns NaN at a pole or an end, which the view need not include.
+ */
+function findPeakValue(evaluate, samples, sign) {
+  const index = maxIndex(samples, ({ y }) => sign * y);
+  const [previous, sample, next] = [-1, 0, 1].map((offset) => samples[index + offset]);
+  if (!previous || !next) return NaN;
+  const x = narrowMinimum((value) => -sign * evaluate(value), previous.x, sample.x, next.x);
+  return Math.abs(evaluate(x) - sample.y) < Math.abs(sample.y) ? evaluate(x) : NaN;
+}
 
+/** Returns the y values that bound the body of a curve, without the values beside its poles. */
+function findBodyValues(evaluate, xMin, xMax) {
+  const samples = range(SAMPLE_COUNT + 1)
+    .map((index) => xMin + ((xMax - xMin) * index) / SAMPLE_COUNT)
+    .map((x) => ({ x, y: evaluate(x) }))
+    .filter(({ y }) => isDrawable(y));
+  if (samples.length === 0) return [];
+
+  const values = samples.map(({ y }) => y).sort((left, right) => left - right);
   const lower = quantileSorted(values, OUTLIER_FRACTION);
   const upper = quantileSorted(values, 1 - OUTLIER_FRACTION);
-  const distance = OUTLIER_DISTANCE * (upper - lower);
-  if (distance === 0) return extent(values);
+  const distance = lower === upper ? Infinity : OUTLIER_DISTANCE * (upper - lower);
   return [
-    Math.max(values[0], lower - distance),
-    Math.min(values[values.length - 1], upper + distance),
+    ...extent(values).map((y) => clampValue(y, lower - distance, upper + distance)),
+    ...[-1, 1].map((sign) => findPeakValue(evaluate, samples, sign)).filter(isDrawable),
   ];
 }
 
@@ -44,7 +57,7 @@ function isResolvable(min, max) {
  */
 export function fitViewport({ xMin, xMax, curves, points = [] }) {
   const featureValues = points.map(({ y }) => y).filter(isDrawable);
-  let curveValues = curves.flatMap(({ evaluate }) => findOrdinaryRange(evaluate, xMin, xMax));
+  let curveValues = curves.flatMap(({ evaluate }) => findBodyValues(evaluate, xMin, xMax));
 
   const [featureMin, featureMax] = extent(featureValues);
   if (isResolvable(featureMin, featureMax)) {

@@ -1,6 +1,7 @@
 // Adaptive sampling. The x range is cut into cells a few points wide, and a cell is split further
 // only where the curve bends. Lengths are in screen points.
 import { narrowBoundary } from '../numerics/bisection.js';
+import { listRepetitions } from '../numerics/sampling.js';
 import { clampValue, scaleViewport } from './viewport.js';
 
 const CELL_WIDTH = 8;
@@ -10,10 +11,13 @@ const TOLERANCE = 0.1;
 const SPLIT_FRACTION = 0.46;
 const MIN_JUMP_HEIGHT = 2;
 const BISECTION_STEP_COUNT = 48;
-const BREAKPOINT_GAP = 1e-7;
+/** How far short of a breakpoint a branch stops, as a fraction of the magnitude of x. */
+const BREAKPOINT_GAP = 1e-12;
 /** A cell in which the curve turns this often is too dense to resolve, and is filled instead. */
 const DENSE_REVERSAL_COUNT = 5;
-const DENSE_STROKE_COUNT = 4;
+/** So is a periodic curve whose period is narrower than this. */
+const MIN_PERIOD_WIDTH = 5;
+const FILL_STROKE_SPACING = 2;
 const AREA_CLAMP_FACTOR = 0.99;
 
 function countReversals(samples) {
@@ -99,12 +103,13 @@ class CurveSampler {
     }
   }
 
-  fillCell(start, end, samples) {
-    const values = samples.map(({ y }) => y).filter(Number.isFinite);
-    const [min, max] = [Math.min(...values), Math.max(...values)];
-    for (let index = 0; index < DENSE_STROKE_COUNT; index += 1) {
-      const x = start.x + ((index + 0.5) / DENSE_STROKE_COUNT) * (end.x - start.x);
-      this.addSegment({ x, y: min }, { x, y: max });
+  /** Fills a rectangle with vertical strokes, which join no two branches of the curve. */
+  addBand(from, to, min, max) {
+    const [bottom, top] = [min, max].map((y) => clampValue(y, this.yMin, this.yMax));
+    const strokeCount = Math.ceil((to - from) / (FILL_STROKE_SPACING * this.xPerPoint));
+    for (let index = 0; index < strokeCount; index += 1) {
+      const x = from + ((index + 0.5) / strokeCount) * (to - from);
+      this.addSegment({ x, y: bottom }, { x, y: top });
     }
   }
 
@@ -112,7 +117,8 @@ class CurveSampler {
     const samples = [start];
     this.splitInterval(start, end, 0, samples);
     if (samples.length > DENSE_REVERSAL_COUNT && countReversals(samples) >= DENSE_REVERSAL_COUNT) {
-      this.fillCell(start, end, samples);
+      const values = samples.map(({ y }) => y).filter(Number.isFinite);
+      this.addBand(start.x, end.x, Math.min(...values), Math.max(...values));
       return;
     }
     for (let index = 1; index < samples.length; index += 1) {
@@ -134,21 +140,31 @@ class CurveSampler {
 /**
  * Returns the part of a curve inside `viewport` as polylines, each a flat list `[x0, y0, x1, …]`
  * in plot coordinates. A polyline ends at a pole, a jump, the edge of the domain, and at each x in
- * `breakpoints`.
+ * `breakpoints`. A periodic curve can give its `cycle`, `{ period, min, max, poles }`, which keeps
+ * it correct when many periods fall between two samples.
  */
-export function sampleCurve({ evaluate, breakpoints = [] }, viewport, size) {
+export function sampleCurve({ evaluate, breakpoints = [], cycle }, viewport, size) {
+  const { xMin, xMax } = viewport;
   const sampler = new CurveSampler(evaluate, viewport, size);
-  const gap = BREAKPOINT_GAP * sampler.xPerPoint;
-  const visibleBreakpoints = breakpoints
-    .filter((x) => x > viewport.xMin && x < viewport.xMax)
+  if (cycle && cycle.period < MIN_PERIOD_WIDTH * sampler.xPerPoint) {
+    sampler.addBand(xMin, xMax, cycle.min, cycle.max);
+    return sampler.polylines;
+  }
+
+  const periodicPoles = (cycle?.poles ?? []).flatMap((pole) =>
+    listRepetitions(pole, cycle.period, xMin, xMax).map(({ x }) => x),
+  );
+  const branchEnds = [...breakpoints, ...periodicPoles]
+    .filter((x) => x > xMin && x < xMax)
     .sort((left, right) => left - right);
 
-  let from = viewport.xMin;
-  for (const breakpoint of visibleBreakpoints) {
-    sampler.addBranch(from, breakpoint - gap);
-    from = breakpoint + gap;
+  let from = xMin;
+  for (const branchEnd of branchEnds) {
+    const gap = BREAKPOINT_GAP * Math.max(Math.abs(branchEnd), sampler.xPerPoint);
+    sampler.addBranch(from, branchEnd - gap);
+    from = branchEnd + gap;
   }
-  sampler.addBranch(from, viewport.xMax);
+  sampler.addBranch(from, xMax);
   return sampler.polylines;
 }
 
