@@ -1,0 +1,15 @@
+/** Opens Matrix and fills the grid. Each of `rows` is cells separated by spaces, with b last. */
+export async function enterMatrix(app, operationLabel, rows) {
+  const matrixSize = rows.length;
+  const getCellLabel = (rowIndex, columnIndex) =>
+    columnIndex < matrixSize
+      ? `Row ${rowIndex + 1}, column ${columnIndex + 1}`
+      : `Row ${rowIndex + 1} of b`;
+  const entries = rows.flatMap((row, rowIndex) =>
+    row.split(' ').map((text, columnIndex) => [getCellLabel(rowIndex, columnIndex), text]),
+  );
+  await app.openTool('matrix');
+  await app.selectOption(operationLabel);
+  await app.selectOption(`${matrixSize} × ${matrixSize}`);
+  await app.fillFields(Object.fromEntries(entries));
+}

@@ -1,0 +1,46 @@
+import { isRationalNode } from '../../math/expression/nodes.js';
+import { mapMatrix } from '../../math/matrix/matrices.js';
+import { formatLatex } from '../../typesetting/latex/formatLatex.js';
+import { EIGENVALUE_SIZE_MESSAGE, getCellFields, getMatrixSizes } from './matrixInputs.js';
+import { encloseMatrix } from './matrixLatex.js';
+
+// The time of exact elimination grows with the size and with the square of the digit count.
+const MAX_DIGIT_COUNTS_BY_SIZE = { 2: 2000, 3: 1000, 4: 1000 };
+
+function countDigits(entries) {
+  return entries.filter(isRationalNode).reduce((total, { key }) => total + key.length, 0);
+}
+
+/** Moves the reading of a cell out of `reader`, because the grid shows one for the whole matrix. */
+function readCell({ name, label }, reader) {
+  const entry = reader.readConstant(name, { label });
+  const reading = reader.readings[name];
+  delete reader.readings[name];
+  return { entry, reading };
+}
+
+/**
+ * Returns the `operation`, the constant nodes of A or [A | b] as `entries`, and their LaTeX as
+ * typed as `typedEntries`.
+ */
+export function parseMatrixInputs(inputs, reader) {
+  const { operation, matrixSize } = inputs;
+  if (!getMatrixSizes(operation).includes(matrixSize)) {
+    return reader.addError('matrixSize', EIGENVALUE_SIZE_MESSAGE);
+  }
+
+  const cells = mapMatrix(getCellFields(inputs), (field) => readCell(field, reader));
+  const entries = mapMatrix(cells, ({ entry }) => entry);
+  if (countDigits(entries.flat().filter(Boolean)) > MAX_DIGIT_COUNTS_BY_SIZE[matrixSize]) {
+    return reader.addError('cells', 'These entries have too many digits to work out exactly');
+  }
+
+  const typedEntries = mapMatrix(cells, ({ entry, reading }) => {
+    if (!entry) return '\\ldots';
+    return reading ?? formatLatex(entry, { useDecimals: reader.hasDecimals });
+  });
+  if (cells.flat().some(({ reading }) => reading)) {
+    reader.readings.cells = encloseMatrix(typedEntries);
+  }
+  return { operation, entries, typedEntries };
+}

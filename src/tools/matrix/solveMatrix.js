@@ -1,0 +1,41 @@
+import { expandDeterminant } from '../../math/matrix/expandDeterminant.js';
+import { findEigenspaces } from '../../math/matrix/findEigenspaces.js';
+import { invertMatrix } from '../../math/matrix/invertMatrix.js';
+import { appendIdentity, getTrace, mapMatrix } from '../../math/matrix/matrices.js';
+import { convertToReal, isZero } from '../../math/matrix/reals.js';
+import { reduceRows } from '../../math/matrix/reduceRows.js';
+import { solveCharacteristicEquation } from '../../math/matrix/solveCharacteristicEquation.js';
+import { solveLinearSystem } from '../../math/matrix/solveLinearSystem.js';
+
+const SOLVERS = {
+  determinant: () => ({}),
+  inverse(matrix, determinant) {
+    const augmentedMatrix = appendIdentity(matrix);
+    const inversion = invertMatrix(matrix, determinant);
+    return { inversion, augmentedMatrix, ...reduceRows(augmentedMatrix) };
+  },
+  eigenvalues(matrix, determinant) {
+    const equation = solveCharacteristicEquation(matrix, determinant);
+    return { equation, eigenspaces: findEigenspaces(matrix, equation.roots) };
+  },
+  solve: (augmentedMatrix) => ({ augmentedMatrix, ...solveLinearSystem(augmentedMatrix) }),
+};
+
+/**
+ * Returns the square `matrix` with its `determinant`, cofactor `expansion`, `rank` and `trace`, and
+ * what the operation's solver adds.
+ */
+export function solveMatrix({ operation, entries }) {
+  const rows = mapMatrix(entries, convertToReal);
+  const matrix = rows.map((row) => row.slice(0, rows.length));
+  const expansion = expandDeterminant(matrix);
+  const determinant = expansion.value;
+  return {
+    matrix,
+    expansion,
+    determinant,
+    rank: isZero(determinant) ? reduceRows(matrix).pivotColumnIndexes.length : matrix.length,
+    trace: getTrace(matrix),
+    ...SOLVERS[operation](rows, determinant),
+  };
+}
