@@ -12,6 +12,9 @@ const sharedOptions = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@content/(.*)$': '<rootDir>/content/$1',
+    // Metro resolves this entry to its source. The compiled copy has no worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
   },
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
 };
@@ -21,6 +24,7 @@ function createPlatformProject(platform) {
     ...sharedOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: { '\\.mjs$': 'babel-jest' },
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.js'],

@@ -1,5 +1,6 @@
 const LONG_PRESS_MS = 700;
 const SWIPE_DISTANCE = 150;
+const SWIPE_ANIMATION_MS = 700;
 
 async function getRowCenter(app, title) {
   const row = app.getButton(new RegExp(`^${title}`));
@@ -17,6 +18,7 @@ export async function openSaved(app, calculations) {
 export async function swipeRow(app, title) {
   const from = await getRowCenter(app, title);
   await app.dragTouches([{ from, to: { x: from.x - SWIPE_DISTANCE, y: from.y } }]);
+  await app.page.waitForTimeout(SWIPE_ANIMATION_MS);
 }
 
 export async function longPressRow(app, title) {

@@ -36,7 +36,7 @@ export function useActiveFieldScroll() {
   const { editorStore, answerRef } = useToolContext();
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
-  const viewportRef = useRef({ offset: 0, height: 0 });
+  const offsetRef = useRef(0);
 
   const revealActiveField = useCallback(async () => {
     const fieldView = editorStore.getState().getActiveHandle()?.containerRef.current;
@@ -44,7 +44,8 @@ export function useActiveFieldScroll() {
     if (!fieldSpan) return;
     const field = { top: fieldSpan.top, bottom: fieldSpan.bottom + MESSAGE_HEIGHT };
     const answer = await measureSpan(answerRef.current, contentRef.current);
-    const y = getScrollOffset(viewportRef.current, field, answer ?? field);
+    const viewport = { offset: offsetRef.current, height: editorStore.getState().scrollAreaHeight };
+    const y = getScrollOffset(viewport, field, answer ?? field);
     scrollViewRef.current?.scrollTo({ y, animated: false });
   }, [editorStore, answerRef]);
 
@@ -55,11 +56,10 @@ export function useActiveFieldScroll() {
     scrollEventThrottle: 16,
     onContentSizeChange: revealActiveField,
     onScroll({ nativeEvent }) {
-      viewportRef.current.offset = nativeEvent.contentOffset.y;
+      offsetRef.current = nativeEvent.contentOffset.y;
     },
     onLayout({ nativeEvent }) {
-      viewportRef.current.height = nativeEvent.layout.height;
-      revealActiveField();
+      editorStore.setState({ scrollAreaHeight: nativeEvent.layout.height });
     },
   };
   return { scrollViewProps, contentRef };

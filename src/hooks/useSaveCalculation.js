@@ -7,6 +7,7 @@ import { useToolContext, useToolState } from '@/hooks/useToolContext';
 import { truncateTitle } from '@/services/storage/recordSchemas';
 import { showWriteError } from '@/services/storage/showWriteError';
 import { showToast } from '@/services/toasts';
+import { applyDefaultInputs } from '@/tools/toolRegistry';
 
 /** An update keeps a title that the user chose, and renews one that was made from the problem. */
 function chooseTitle(outcome, replacedRecord, savedSource) {
@@ -44,7 +45,7 @@ export function useSaveCalculation() {
         id,
         tool: toolId,
         title: chooseTitle(outcome, replacedRecord, savedSource),
-        inputs,
+        inputs: applyDefaultInputs(toolId, inputs),
         resultSummary: outcome.summary,
         dataset: outcome.dataset,
       });

@@ -3,7 +3,7 @@ import { createStore } from 'zustand';
 /**
  * Which field of a tool screen is being edited, and with which keypad `layout`. The layout 'system'
  * is the system keyboard. Each mounted field registers a handle with `focusInput`, `blurInput`,
- * `applyEdit` and `containerRef`, so that a key press reaches it without a render.
+ * `selectAllText`, `applyEdit` and `containerRef`, so that a key reaches it without a render.
  */
 export function createEditorStore() {
   const handlesByName = new Map();
@@ -14,6 +14,8 @@ export function createEditorStore() {
     /** `{ name, keypad, variable }`, or null when no field is being edited. */
     activeField: null,
     layout: null,
+    /** The height of the scrolling area between the header and the keypad. */
+    scrollAreaHeight: 0,
 
     registerField(name, handle) {
       handlesByName.set(name, handle);
@@ -36,9 +38,13 @@ export function createEditorStore() {
     },
 
     focusNextField() {
-      const nextName = selectNextFieldName(get());
-      if (nextName) handlesByName.get(nextName).focusInput();
-      else get().stopEditing();
+      const nextHandle = handlesByName.get(selectNextFieldName(get()));
+      if (!nextHandle) {
+        get().stopEditing();
+        return;
+      }
+      nextHandle.focusInput();
+      nextHandle.selectAllText();
     },
   }));
 }

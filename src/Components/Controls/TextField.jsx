@@ -1,4 +1,4 @@
-import { Pressable, StyleSheet, TextInput, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, TextInput, View } from 'react-native';
 
 import { useColors } from '@/hooks/useColors';
 import { BORDER_WIDTHS, RADII, SIZES, SPACING } from '@/theme/dimensions';
@@ -47,6 +47,8 @@ export function TextField({
           ref={inputRef}
           aria-invalid={isInvalid}
           cursorColor={colors.accent}
+          // iOS tints its caret with this color. Android would use it as an opaque highlight.
+          selectionColor={Platform.OS === 'ios' ? colors.accent : colors.accentBackground}
           selectionHandleColor={colors.accent}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -33,7 +33,8 @@ function FieldLabel({ latex, caption }) {
 /**
  * The text field for the tool input at path `name`. `label` is its accessible name, and it shows
  * `latex` or `caption` before the text. `keypad` is 'number', 'expression', 'list' or 'system', and
- * `variable` is the letter on the variable key. Other props go to TextField.
+ * `variable` is the letter on the variable key. `onPasteText` receives the text after a paste, and
+ * returns true to keep it out of the field. Other props go to TextField.
  */
 export function Field({
   name,
@@ -42,9 +43,10 @@ export function Field({
   caption,
   keypad = 'number',
   variable = 'x',
+  onPasteText,
   ...textFieldProps
 }) {
-  const editingProps = useFieldEditing({ name, keypad, variable });
+  const editingProps = useFieldEditing({ name, keypad, variable, onPasteText });
   const error = useFieldError(name);
 
   return (

@@ -6,20 +6,8 @@ import { getInputAtPath } from '@/tools/shared/inputPaths';
 
 const END_OF_TEXT = { start: Infinity, end: Infinity };
 
-/** A TextInput reads `showSoftInputOnFocus` only as it gains focus, so a change refocuses it. */
-function useRefocusOnKeyboardChange(inputRef, isActive, usesSystemKeyboard) {
-  const previousValueRef = useRef(usesSystemKeyboard);
-  useEffect(() => {
-    if (isActive && previousValueRef.current !== usesSystemKeyboard) {
-      inputRef.current.blur();
-      inputRef.current.focus();
-    }
-    previousValueRef.current = usesSystemKeyboard;
-  }, [inputRef, isActive, usesSystemKeyboard]);
-}
-
 /** Connects input `name` to the keypad, and returns the props for its TextField. */
-export function useFieldEditing({ name, keypad, variable }) {
+export function useFieldEditing({ name, keypad, variable, onPasteText }) {
   const { toolStore, editorStore } = useToolContext();
   const [text = '', setText] = useToolInput(name);
   const isActive = useEditorState((state) => state.activeField?.name === name);
@@ -32,7 +20,12 @@ export function useFieldEditing({ name, keypad, variable }) {
   const selectionRef = useRef(END_OF_TEXT);
   // The selection is controlled only from a key press until the user next moves the caret.
   const [forcedSelection, setForcedSelection] = useState();
-  useRefocusOnKeyboardChange(inputRef, isActive, usesSystemKeyboard);
+
+  // Text that arrives from elsewhere, such as an example, makes the known selection obsolete.
+  const typedTextRef = useRef(text);
+  useEffect(() => {
+    if (text !== typedTextRef.current) selectionRef.current = END_OF_TEXT;
+  }, [text]);
 
   useEffect(() => {
     const getText = () => getInputAtPath(toolStore.getState().inputs, name) ?? '';
@@ -44,12 +37,11 @@ export function useFieldEditing({ name, keypad, variable }) {
     return editorStore.getState().registerField(name, {
       containerRef,
       blurInput: () => inputRef.current?.blur(),
-      focusInput() {
-        inputRef.current.focus();
-        selectRange(0, getText().length);
-      },
+      focusInput: () => inputRef.current?.focus(),
+      selectAllText: () => selectRange(0, getText().length),
       applyEdit(edit) {
         const edited = applyTextEdit(getText(), selectionRef.current, edit);
+        typedTextRef.current = edited.text;
         setText(edited.text);
         selectRange(edited.caret, edited.caret);
         inputRef.current.focus();
@@ -70,7 +62,10 @@ export function useFieldEditing({ name, keypad, variable }) {
     onBlur: () => setForcedSelection(undefined),
     onChangeText(nextText) {
       setForcedSelection(undefined);
-      setText(nextText);
+      typedTextRef.current = nextText;
+      const isPaste = nextText.length > text.length + 1;
+      const isHandled = isPaste && onPasteText?.(nextText);
+      if (!isHandled) setText(nextText);
     },
     onSelectionChange({ nativeEvent }) {
       selectionRef.current = nativeEvent.selection;

@@ -51,6 +51,8 @@ export const Formula = memo(function Formula({
             y={run.y.join(' ')}
             fontFamily={FONT_FAMILIES[run.font]}
             fontSize={run.fontSize}
+            // Native kerning would shift glyphs that are adjacent only in this string.
+            kerning={0}
             fill={getFill(run)}
           >
             {run.text}

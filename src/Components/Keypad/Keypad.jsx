@@ -11,6 +11,7 @@ import {
   defineLetterKey,
 } from '@/Components/Keypad/keypadLayouts';
 import { KeypadToolbar } from '@/Components/Keypad/KeypadToolbar';
+import { useSystemKeyboard } from '@/Components/Keypad/useSystemKeyboard';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useColors } from '@/hooks/useColors';
 import { useEditorState, useToolContext } from '@/hooks/useToolContext';
@@ -33,6 +34,7 @@ export function Keypad({ layout }) {
   const nextKey = useEditorState((state) => (selectNextFieldName(state) ? NEXT_KEY : DONE_KEY));
   const { rows, hasToolbar, layoutAfterInsert } = KEYPAD_LAYOUTS[layout];
 
+  useSystemKeyboard(layout === 'system');
   useBackButton(editorStore.getState().stopEditing);
 
   const handleKeyPress = useCallback(
@@ -52,8 +54,7 @@ export function Keypad({ layout }) {
   ]);
   const gap = isShortWindow ? SPACING.xs : SPACING.xs + SPACING.xxs;
   const rowHeight = isShortWindow ? SIZES.touchTarget : SIZES.keyHeight;
-  // The system keyboard covers the home indicator itself.
-  const paddingBottom = layout === 'system' ? gap : Math.max(insets.bottom, SPACING.sm);
+  const paddingBottom = Math.max(insets.bottom, SPACING.sm);
 
   return (
     <View

@@ -1,6 +1,8 @@
 // A key has an accessible `label`; a face, which is `text`, `latex` or an `icon`; and one effect:
 // an `edit` of the field, a switch to another `layout`, or a `command` of the editor store.
 
+import { formatSymbolName } from '@/typesetting/latex/latexHelpers';
+
 function defineTextKey(text, label = text) {
   return { label, text, tone: 'neutral', variant: 'key', edit: { type: 'insert', text } };
 }
@@ -14,7 +16,7 @@ function defineFunctionKey(label, name, latex = `\\${name}`) {
 }
 
 export function defineLetterKey(letter) {
-  return defineSymbolKey(letter, letter, letter);
+  return defineSymbolKey(letter, formatSymbolName(letter), letter);
 }
 
 const defineDigitKeys = (digits) => [...digits].map((digit) => defineTextKey(digit));
@@ -127,7 +129,7 @@ export const KEYPAD_LAYOUTS = {
         defineSymbolKey('Degrees', 'x\\degree', '°'),
         defineSymbolKey('Infinity', '\\infty', '∞'),
       ],
-      [...[...'ytabe'].map(defineLetterKey), defineSymbolKey('Theta', '\\theta', 'θ')],
+      [...'ytabeθ'].map(defineLetterKey),
       [
         LEFT,
         RIGHT,

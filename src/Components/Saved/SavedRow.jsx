@@ -40,6 +40,8 @@ function DeleteAction({ title, onPress }) {
 export const SavedRow = memo(function SavedRow({ calculation, onAction }) {
   const { getCurrentDate } = useServices();
   const swipeableRef = useRef(null);
+  // A swipe with a mouse also ends in a press.
+  const isSwipedRef = useRef(false);
   const { title, resultSummary, createdAt } = calculation;
   const tool = TOOL_CATALOG[calculation.tool];
   const dateText = formatSavedDate(new Date(createdAt), getCurrentDate());
@@ -53,6 +55,12 @@ export const SavedRow = memo(function SavedRow({ calculation, onAction }) {
     <Swipeable
       ref={swipeableRef}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => {
+        isSwipedRef.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwipedRef.current = false;
+      }}
       renderRightActions={() => <DeleteAction title={title} onPress={requestDeletion} />}
     >
       <RaisedPressable
@@ -60,7 +68,9 @@ export const SavedRow = memo(function SavedRow({ calculation, onAction }) {
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         radius={RADII.card}
         onAccessibilityAction={({ nativeEvent }) => onAction(nativeEvent.actionName, calculation)}
-        onPress={() => onAction('open', calculation)}
+        onPress={() => {
+          if (!isSwipedRef.current) onAction('open', calculation);
+        }}
         onLongPress={() => onAction('rename', calculation)}
         style={styles.row}
         faceStyle={styles.face}

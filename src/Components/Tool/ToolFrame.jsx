@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/Components/Controls/Screen';
 import { Keypad } from '@/Components/Keypad/Keypad';
@@ -21,6 +22,7 @@ function ToolFooter() {
  * `fieldNames` is the order for the Next key. `sheet` is a Sheet to show over the frame.
  */
 export function ToolFrame({ fieldNames, sheet, children }) {
+  const insets = useSafeAreaInsets();
   const { editorStore } = useToolContext();
   const { scrollViewProps, contentRef } = useActiveFieldScroll();
   const [showsExamples, setShowsExamples] = useState(false);
@@ -33,7 +35,13 @@ export function ToolFrame({ fieldNames, sheet, children }) {
 
   return (
     <>
-      <KeyboardAvoidingView behavior="padding" aria-hidden={hasSheet} style={styles.frame}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The footer already pads for the home indicator, which the keyboard covers.
+        keyboardVerticalOffset={-insets.bottom}
+        aria-hidden={hasSheet}
+        style={styles.frame}
+      >
         <Screen>
           <ToolHeader onExamplesPress={() => setShowsExamples(true)} />
           <ScrollView keyboardShouldPersistTaps="always" {...scrollViewProps}>

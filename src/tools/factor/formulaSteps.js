@@ -94,13 +94,13 @@ function createFactorStep(problem, result, { formatQuadratic, formatFactoredForm
 /** The steps through the discriminant and the quadratic formula. */
 export function createFormulaSteps(problem, result, notation) {
   const { format } = notation;
-  const substitution = `\\Delta = ${formatDiscriminantSubstitution(problem, format)}`;
+  const substitution = `\\Delta = b^2 - 4ac = ${formatDiscriminantSubstitution(problem, format)}`;
   const steps = [
     ...createOpeningSteps(problem, result, notation),
     {
       text: areEqual(result.commonFactor, ONE)
-        ? 'Work out the discriminant, b² − 4ac.'
-        : 'Work out the discriminant, b² − 4ac, from the original coefficients.',
+        ? 'Work out the discriminant.'
+        : 'Work out the discriminant from the original coefficients.',
       expr: formatEquation(substitution, result.discriminant, format),
     },
   ];

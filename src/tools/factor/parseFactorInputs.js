@@ -1,7 +1,7 @@
 import { getConstantSign } from '../../math/expression/approximateConstant.js';
 import { simplifyConstant } from '../../math/expression/constantArithmetic.js';
 import { createPower, createQuotient } from '../../math/expression/constructors.js';
-import { createSymbol } from '../../math/expression/nodes.js';
+import { containsNode, createSymbol, getTerms } from '../../math/expression/nodes.js';
 import { getCoefficients, getDegreeBound } from '../../math/polynomial/getCoefficients.js';
 
 const NOT_QUADRATIC = 'Not quadratic';
@@ -16,8 +16,18 @@ function parseCoefficients(reader) {
   return { a, b, c, variable: createSymbol('x') };
 }
 
+/** False for (x + 1)^100000, whose degree is certain without expanding it. */
+function canCancelLeadingTerm(expression, variable) {
+  return containsNode(expression, (node) => {
+    const degrees = getTerms(node).map((term) => getDegreeBound(term, variable));
+    return degrees.filter((degree) => degree === Math.max(...degrees)).length > 1;
+  });
+}
+
 /** Reads `expression` as ax² + bxy + cy², with y = 1 if there is no second variable. */
 function matchQuadratic(expression, [variable, secondVariable]) {
+  if (getDegreeBound(expression, variable) > 2 && !canCancelLeadingTerm(expression, variable))
+    return null;
   const coefficients = getCoefficients(expression, variable);
   if (coefficients?.length !== 3) return null;
   const [c, b, a] = coefficients.map((coefficient, degree) =>

@@ -12,7 +12,7 @@ function usesIntegerFactors({ a, b, c }) {
 }
 
 /**
- * Returns the solution of solveQuadratic, with:
+ * Returns the problem and the solution of solveQuadratic, with:
  * - `commonFactor`, and the coefficients `reduced` that are left after dividing by it
  * - `linearFactors`: none or two `{ slope, intercept }`, in the order of their roots
  * - `leadingFactor`: the constant in front of the linear factors
@@ -42,6 +42,7 @@ export function solveFactor(problem) {
   const leadingFactor = hasRationalRoots ? commonFactor : a;
   const opensUpward = getConstantSign(a) > 0;
   return {
+    ...problem,
     ...solution,
     opensUpward,
     hasRationalRoots,

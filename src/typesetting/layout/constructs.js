@@ -82,7 +82,8 @@ export function arrangeAccent(name, body, style) {
 export function arrangeMatrix(rows, dividerIndex, style) {
   const { size } = style;
   const columnGap = 0.7 * size;
-  const rowGap = 0.3 * size;
+  const hasStackedCell = rows.some((row) => row.some((cell) => cell.depth > 0.4 * size));
+  const rowGap = (hasStackedCell ? 0.55 : 0.3) * size;
   const padding = 0.1 * size;
 
   let columnX = padding;
