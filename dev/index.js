@@ -6,14 +6,19 @@ import { ThemeProvider } from '@/Components/Controls/ThemeProvider';
 import { deviceServices } from '@/services/deviceServices';
 
 import { createFakeShareSheet } from './fakeShareSheet';
+import { pickBrowserFile } from './pickBrowserFile';
 import { SharePreview } from './SharePreview';
 
 const shareSheet = createFakeShareSheet();
 
-// Most desktop browsers have no share sheet. A phone uses its real one.
+// A desktop browser lacks the share sheet and the file system. A phone uses its real ones.
 const services =
   Platform.OS === 'web'
-    ? { ...deviceServices, shareText: shareSheet.getState().shareText }
+    ? {
+        ...deviceServices,
+        shareText: shareSheet.getState().shareText,
+        pickTextFile: pickBrowserFile,
+      }
     : deviceServices;
 
 function DevApp() {

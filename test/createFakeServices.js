@@ -6,6 +6,7 @@ export function createFakeServices(overrides) {
   return {
     storage: createFakeStorage(),
     shareText: jest.fn(async () => 'shared'),
+    pickTextFile: jest.fn(async () => null),
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     clipboard: { getText: jest.fn(async () => ''), setText: jest.fn(async () => true) },
     createId: randomUUID,

@@ -1,0 +1,132 @@
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg';
+
+import { FlatPressable } from '@/Components/Controls/FlatPressable';
+import { layoutHistogram } from '@/Components/Data/layoutHistogram';
+import { useColors } from '@/hooks/useColors';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { BORDER_WIDTHS, CARD_INSET, OPACITIES, SPACING } from '@/theme/dimensions';
+import { FONT_FAMILIES, MAX_CHROME_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
+
+const BAR_OPACITY = 0.8;
+const ARROW_SIZE = 7;
+const REFERENCE_DASHES = '5 3';
+
+function Axes({ layout: { countTicks, edgeLabels, axisX, baseline, height }, width, fontSize }) {
+  const colors = useColors();
+  const textProps = { fontFamily: FONT_FAMILIES.body, fontSize, fill: colors.textSecondary };
+  return (
+    <>
+      {countTicks.map(({ text, y }) => (
+        <G key={text}>
+          <Line
+            x1={axisX}
+            x2={width}
+            y1={y}
+            y2={y}
+            stroke={y === baseline ? colors.border : colors.gridLine}
+          />
+          <SvgText x={axisX - SPACING.sm} y={y + fontSize / 3} textAnchor="end" {...textProps}>
+            {text}
+          </SvgText>
+        </G>
+      ))}
+      {edgeLabels.map(({ text, edgeX, x }) => (
+        <G key={edgeX}>
+          <Line
+            x1={edgeX}
+            x2={edgeX}
+            y1={baseline}
+            y2={baseline + SPACING.xs}
+            stroke={colors.inputBorder}
+          />
+          <SvgText x={x} y={height - SPACING.xxs} textAnchor="middle" {...textProps}>
+            {text}
+          </SvgText>
+        </G>
+      ))}
+    </>
+  );
+}
+
+function Marker({
+  marker: { name, text, x, labelX, direction },
+  layout: { top, baseline },
+  fontSize,
+}) {
+  const colors = useColors();
+  const isReference = name === 'reference';
+  const color = isReference ? colors.series.orange : colors.textPrimary;
+  const lineProps = { x1: x, x2: x, y1: top, y2: baseline };
+  return (
+    <G testID={`histogram-${name}`}>
+      <Line {...lineProps} stroke={colors.cardBackground} strokeWidth={2 * BORDER_WIDTHS.outline} />
+      <Line
+        {...lineProps}
+        stroke={color}
+        strokeWidth={BORDER_WIDTHS.outline}
+        strokeDasharray={isReference ? REFERENCE_DASHES : undefined}
+      />
+      {direction !== 0 && (
+        <Path
+          d={`M${x} ${top}l${direction * ARROW_SIZE} ${ARROW_SIZE}L${x} ${top + 2 * ARROW_SIZE}Z`}
+          fill={color}
+        />
+      )}
+      <SvgText
+        x={labelX}
+        y={fontSize}
+        textAnchor="middle"
+        fontFamily={FONT_FAMILIES.bodyBold}
+        fontSize={fontSize}
+        fill={color}
+      >
+        {text}
+      </SvgText>
+    </G>
+  );
+}
+
+/** `selectedIndex` is the bar to highlight, or null. A tap on a bar calls `onBarPress(index)`. */
+export function HistogramChart({ histogram, selectedIndex, onBarPress }) {
+  const colors = useColors();
+  const width = useContentWidth() - CARD_INSET;
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
+  const fontSize = TEXT_STYLES.plotLabel.fontSize * fontScale;
+  const layout = layoutHistogram(histogram, width, fontSize);
+  const unselectedOpacity = selectedIndex === null ? BAR_OPACITY : OPACITIES.disabled;
+
+  return (
+    <View>
+      <View accessible role="img" aria-label={histogram.description}>
+        <Svg width={width} height={layout.height}>
+          <Axes layout={layout} width={width} fontSize={fontSize} />
+          {layout.bars.map(({ path }, index) => (
+            <Path
+              key={index}
+              testID="histogram-bar"
+              d={path}
+              fill={colors.accent}
+              fillOpacity={index === selectedIndex ? 1 : unselectedOpacity}
+            />
+          ))}
+          {layout.markers.map((marker) => (
+            <Marker key={marker.name} marker={marker} layout={layout} fontSize={fontSize} />
+          ))}
+        </Svg>
+      </View>
+      {layout.bars.map((bar, index) => (
+        <FlatPressable
+          key={index}
+          aria-label={histogram.bars[index].description}
+          onPress={() => onBarPress(index)}
+          style={[styles.barTarget, { left: bar.x, width: bar.width }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  barTarget: { position: 'absolute', top: 0, bottom: 0 },
+});
