@@ -191,7 +191,9 @@ export function createPower(baseOperand, exponentOperand) {
   if (base.isConstant && exponent.isConstant) {
     const baseSign = getConstantSign(base);
     if (baseSign === 0) return raiseZero(exponent);
-    if (baseSign < 0) return raiseNegativeConstant(base, exponent);
+    // The negation of cos 2 still holds cos 2, so an integer power of it keeps its base.
+    const needsPositiveBase = base.type === 'sum' || !isIntegerNode(exponent);
+    if (baseSign < 0 && needsPositiveBase) return raiseNegativeConstant(base, exponent);
   }
   if (isRationalNode(base) && isRationalNode(exponent)) {
     return assembleProduct(ONE.value, [{ base: base.value, exponent: exponent.value }], []);

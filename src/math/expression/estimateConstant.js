@@ -25,29 +25,35 @@ function applyFunction(evaluate, { value, error }) {
   return createEstimate(result, Math.max(lowerDeviation, upperDeviation));
 }
 
-function estimatePower(node) {
-  const base = estimateConstant(node.base);
+function estimatePower(node, estimateChild) {
+  const base = estimateChild(node.base);
   if (isRationalNode(node.exponent)) {
     return applyFunction(createRationalPowerFunction(node.exponent.value), base);
   }
   const logarithm = applyFunction(Math.log, base);
-  return applyFunction(Math.exp, multiplyEstimates(logarithm, estimateConstant(node.exponent)));
+  return applyFunction(Math.exp, multiplyEstimates(logarithm, estimateChild(node.exponent)));
 }
 
-/** Returns `{ value, error }`. Either is NaN or infinite where doubles cannot tell. */
-export function estimateConstant(node) {
+/** Like estimateConstant, for an expression whose variable has the exact value `x`. */
+export function estimateAt(node, x) {
+  const estimateChild = (child) => estimateAt(child, x);
   switch (node.type) {
     case 'rational':
       return createEstimate(convertToNumber(node.value));
     case 'symbol':
-      return createEstimate(CONSTANT_VALUES[node.name]);
+      return createEstimate(node.isConstant ? CONSTANT_VALUES[node.name] : x);
     case 'sum':
-      return node.terms.map(estimateConstant).reduce(addEstimates);
+      return node.terms.map(estimateChild).reduce(addEstimates);
     case 'product':
-      return node.factors.map(estimateConstant).reduce(multiplyEstimates);
+      return node.factors.map(estimateChild).reduce(multiplyEstimates);
     case 'power':
-      return estimatePower(node);
+      return estimatePower(node, estimateChild);
     default:
-      return applyFunction(FUNCTIONS[node.name].evaluate, estimateConstant(node.argument));
+      return applyFunction(FUNCTIONS[node.name].evaluate, estimateChild(node.argument));
   }
+}
+
+/** Returns `{ value, error }`. Either is NaN or infinite where doubles cannot tell. */
+export function estimateConstant(node) {
+  return estimateAt(node, NaN);
 }

@@ -49,3 +49,17 @@ function expandNode(node, budget) {
 export function expandExpression(node) {
   return expandNode(node, { multiplicationCount: 0 });
 }
+
+/** Multiplies out products of sums, and keeps powers of sums such as (x + 1)⁵. */
+export function distributeProducts(node) {
+  if (node.type === 'sum') {
+    const terms = node.terms.map(distributeProducts);
+    return terms.every((term, index) => term === node.terms[index]) ? node : createSum(...terms);
+  }
+  const sum = getFactors(node).find((factor) => factor.type === 'sum' && !factor.isConstant);
+  if (!sum) return node;
+  const otherFactors = node.factors.filter((factor) => factor !== sum);
+  return createSum(
+    ...sum.terms.map((term) => distributeProducts(createProduct(term, ...otherFactors))),
+  );
+}

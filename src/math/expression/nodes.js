@@ -2,34 +2,47 @@
 // trees, and `isConstant`, true if it holds no variable. The build functions here do not simplify:
 // use constructors.js and functionCalls.js to get the canonical form.
 import { assertRationalSize, createRational } from '../numbers/rational.js';
+import { recordRationalWork, recordWork } from './workLimit.js';
 
 const CONSTANT_NAMES = ['pi', 'e'];
+const KEY_LENGTH_PER_WORK_UNIT = 64;
+
+const getKey = (node) => node.key;
+const isConstantNode = (node) => node.isConstant;
+
+function recordNode(node, childCount) {
+  recordWork(childCount + node.key.length / KEY_LENGTH_PER_WORK_UNIT);
+  return node;
+}
 
 function buildRationalNode(value) {
   assertRationalSize(value);
   const key = `${value.s < 0n ? '-' : ''}${value.n}${value.d === 1n ? '' : `/${value.d}`}`;
+  recordRationalWork(value);
   return { type: 'rational', key, isConstant: true, value };
 }
 
 export function buildSumNode(terms) {
-  const key = `(${terms.map((term) => term.key).join('+')})`;
-  return { type: 'sum', key, isConstant: terms.every((term) => term.isConstant), terms };
+  const key = `(${terms.map(getKey).join('+')})`;
+  const isConstant = terms.every(isConstantNode);
+  return recordNode({ type: 'sum', key, isConstant, terms }, terms.length);
 }
 
 export function buildProductNode(factors) {
-  const key = `[${factors.map((factor) => factor.key).join('*')}]`;
-  const isConstant = factors.every((factor) => factor.isConstant);
-  return { type: 'product', key, isConstant, factors };
+  const key = `[${factors.map(getKey).join('*')}]`;
+  const isConstant = factors.every(isConstantNode);
+  return recordNode({ type: 'product', key, isConstant, factors }, factors.length);
 }
 
 export function buildPowerNode(base, exponent) {
+  const key = `{${base.key}^${exponent.key}}`;
   const isConstant = base.isConstant && exponent.isConstant;
-  return { type: 'power', key: `{${base.key}^${exponent.key}}`, isConstant, base, exponent };
+  return recordNode({ type: 'power', key, isConstant, base, exponent }, 2);
 }
 
 export function buildCallNode(name, argument) {
   const key = `${name}(${argument.key})`;
-  return { type: 'call', key, isConstant: argument.isConstant, name, argument };
+  return recordNode({ type: 'call', key, isConstant: argument.isConstant, name, argument }, 1);
 }
 
 export function createSymbol(name) {
@@ -67,6 +80,10 @@ export function isIntegerNode(node) {
   return node.type === 'rational' && node.value.d === 1n;
 }
 
+export function isPositiveIntegerNode(node) {
+  return isIntegerNode(node) && node.value.s > 0n && node.value.n > 0n;
+}
+
 export function isCallTo(node, name) {
   return node.type === 'call' && node.name === name;
 }
@@ -74,6 +91,16 @@ export function isCallTo(node, name) {
 /** True for a root of a rational, such as √2. */
 export function isRadical(node) {
   return node.type === 'power' && isRationalNode(node.base) && isRationalNode(node.exponent);
+}
+
+/** True for a power with a fractional exponent, such as √x or (x + 1)^(−2/3). */
+export function isRoot(node) {
+  return node.type === 'power' && isRationalNode(node.exponent) && node.exponent.value.d !== 1n;
+}
+
+/** True for a power with a variable in its exponent. */
+export function isExponential(node) {
+  return node.type === 'power' && !node.exponent.isConstant;
 }
 
 export function getTerms(node) {
@@ -122,6 +149,17 @@ export function hasNegativeCoefficient(term) {
 /** True if `predicate` holds for `node` or for any node below it. */
 export function containsNode(node, predicate) {
   return predicate(node) || getChildren(node).some((child) => containsNode(child, predicate));
+}
+
+/** Returns the distinct nodes in `node` that satisfy `predicate`, outermost first. */
+export function collectNodes(node, predicate) {
+  const nodesByKey = new Map();
+  const visitNode = (current) => {
+    if (predicate(current)) nodesByKey.set(current.key, current);
+    getChildren(current).forEach(visitNode);
+  };
+  visitNode(node);
+  return [...nodesByKey.values()];
 }
 
 export function containsVariable(node, variable) {

@@ -1,31 +1,54 @@
 // The canonical order of terms and factors, which is also the order a textbook prints them in.
 import { convertToNumber } from '../numbers/rational.js';
-import { getBase, getExponent, isRadical, isRationalNode, splitCoefficient } from './nodes.js';
+import {
+  getBase,
+  getExponent,
+  getFactors,
+  getTerms,
+  isCallTo,
+  isRadical,
+  isRationalNode,
+  isRoot,
+  splitCoefficient,
+} from './nodes.js';
 
+const CIRCULAR_ORDER = ['sin', 'cos', 'sec', 'csc', 'tan', 'cot'];
 // Functions that are not listed come after these.
-const FUNCTION_ORDER = ['sin', 'cos', 'sec', 'csc', 'tan', 'cot', 'sinh', 'cosh'];
+const FUNCTION_ORDER = [...CIRCULAR_ORDER, ...CIRCULAR_ORDER.map((name) => `${name}h`), 'ln'];
 
 const FACTOR_RANKS = {
   radical: 0,
   constant: 1,
   variable: 2,
   group: 3,
-  exponential: 4,
-  call: 5,
+  absoluteValue: 4,
+  exponential: 5,
+  root: 6,
+  functionGroup: 7,
+  call: 8,
 };
 
 const TERM_RANKS = { variable: 0, transcendental: 1, rational: 2, radical: 3 };
+
+function startsWithFunction(sum) {
+  return getFactors(getTerms(sum)[0]).some(
+    (factor) => !factor.isConstant && getBase(factor).type === 'call',
+  );
+}
 
 function getFactorRank(factor) {
   const base = getBase(factor);
   if (isRadical(factor)) return FACTOR_RANKS.radical;
   if (!getExponent(factor).isConstant) return FACTOR_RANKS.exponential;
+  if (isCallTo(base, 'abs')) return FACTOR_RANKS.absoluteValue;
   if (base.type === 'call') {
     const index = FUNCTION_ORDER.indexOf(base.name);
     return FACTOR_RANKS.call + (index === -1 ? FUNCTION_ORDER.length : index);
   }
   if (factor.isConstant) return FACTOR_RANKS.constant;
-  return base.type === 'symbol' ? FACTOR_RANKS.variable : FACTOR_RANKS.group;
+  if (base.type === 'symbol') return FACTOR_RANKS.variable;
+  if (isRoot(factor)) return FACTOR_RANKS.root;
+  return startsWithFunction(base) ? FACTOR_RANKS.functionGroup : FACTOR_RANKS.group;
 }
 
 function getNumericExponent(factor) {

@@ -33,6 +33,20 @@ export function substituteExpression(node, target, replacement) {
   return mapChildren(node, (child) => substituteExpression(child, target, replacement));
 }
 
+/**
+ * Replaces the outermost subtrees of a canonical tree for which `getReplacement` returns a node.
+ * Constant subtrees are skipped.
+ */
+export function replaceNodes(node, getReplacement) {
+  if (node.isConstant) return node;
+  const replacement = getReplacement(node);
+  if (replacement) return replacement;
+  const children = getChildren(node);
+  const newChildren = children.map((child) => replaceNodes(child, getReplacement));
+  if (newChildren.every((child, index) => child === children[index])) return node;
+  return mapChildren(node, (child) => newChildren[children.indexOf(child)]);
+}
+
 /** Returns the domain conditions of an expression as typed, innermost first. */
 export function collectDomainConditions(node) {
   if (node.isConstant) return [];

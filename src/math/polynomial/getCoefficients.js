@@ -1,4 +1,4 @@
-import { createProduct, createSum } from '../expression/constructors.js';
+import { createPower, createProduct, createSum } from '../expression/constructors.js';
 import { expandExpression } from '../expression/expandExpression.js';
 import {
   areEqual,
@@ -57,4 +57,20 @@ export function getCoefficients(expression, variable) {
     termsByDegree[degree].push(createProduct(...factors.filter((factor) => factor !== power)));
   }
   return Array.from(termsByDegree, (terms = []) => createSum(...terms));
+}
+
+/** Like getCoefficients, but returns null unless `expression` has exactly the given `degree`. */
+export function getCoefficientsOfDegree(expression, variable, degree) {
+  if (getDegreeBound(expression, variable) !== degree) return null;
+  const coefficients = getCoefficients(expression, variable);
+  return coefficients.length === degree + 1 ? coefficients : null;
+}
+
+/** The inverse of getCoefficients. A coefficient is a node or a rational. */
+export function createPolynomial(coefficients, variable) {
+  return createSum(
+    ...coefficients.map((coefficient, degree) =>
+      createProduct(coefficient, createPower(variable, degree)),
+    ),
+  );
 }

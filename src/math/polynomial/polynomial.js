@@ -1,28 +1,39 @@
-// A polynomial is an array of rational coefficients indexed by degree, with no trailing zero. The
-// zero polynomial is the empty array.
-import { assertRationalSize, createRational } from '../numbers/rational.js';
+// A polynomial is an array of coefficients indexed by degree, with no trailing zero. The zero
+// polynomial is the empty array. Coefficients are rationals, unless a function is given a `field`.
+import { RATIONAL_FIELD } from './coefficientFields.js';
 
-const ZERO = createRational(0);
-
-function trimPolynomial(coefficients) {
+function trimPolynomial(coefficients, field) {
   let length = coefficients.length;
-  while (length > 0 && coefficients[length - 1].n === 0n) length -= 1;
+  while (length > 0 && field.isZero(coefficients[length - 1])) length -= 1;
   return coefficients.slice(0, length);
 }
 
+/** Multiplies two nonzero polynomials. */
+export function multiplyPolynomials(left, right, field = RATIONAL_FIELD) {
+  const product = new Array(left.length + right.length - 1).fill(field.zero);
+  left.forEach((leftCoefficient, leftDegree) => {
+    right.forEach((rightCoefficient, rightDegree) => {
+      const term = field.multiply(leftCoefficient, rightCoefficient);
+      product[leftDegree + rightDegree] = field.add(product[leftDegree + rightDegree], term);
+    });
+  });
+  return product;
+}
+
 /** Returns `{ quotient, remainder }` for a nonzero `divisor`. */
-export function dividePolynomials(dividend, divisor) {
+export function dividePolynomials(dividend, divisor, field = RATIONAL_FIELD) {
   const remainder = [...dividend];
   const quotient = [];
+  const lowerCoefficients = divisor.slice(0, -1);
   for (let degree = dividend.length - divisor.length; degree >= 0; degree -= 1) {
-    const multiplier = remainder[degree + divisor.length - 1].div(divisor[divisor.length - 1]);
-    assertRationalSize(multiplier);
+    const multiplier = field.divide(remainder.pop(), divisor[divisor.length - 1]);
     quotient.unshift(multiplier);
-    divisor.forEach((coefficient, index) => {
-      remainder[degree + index] = remainder[degree + index].sub(coefficient.mul(multiplier));
+    lowerCoefficients.forEach((coefficient, index) => {
+      const term = field.multiply(coefficient, multiplier);
+      remainder[degree + index] = field.subtract(remainder[degree + index], term);
     });
   }
-  return { quotient, remainder: trimPolynomial(remainder) };
+  return { quotient, remainder: trimPolynomial(remainder, field) };
 }
 
 /**
@@ -30,6 +41,21 @@ export function dividePolynomials(dividend, divisor) {
  * positive leading coefficient.
  */
 export function getContent(polynomial) {
-  const divisor = polynomial.reduce((gcd, coefficient) => gcd.gcd(coefficient), ZERO);
+  const divisor = polynomial.reduce(
+    (gcd, coefficient) => gcd.gcd(coefficient),
+    RATIONAL_FIELD.zero,
+  );
   return divisor.mul(polynomial[polynomial.length - 1].s);
+}
+
+/** Divides a nonzero polynomial by its content. */
+export function getPrimitivePart(polynomial) {
+  const content = getContent(polynomial);
+  return polynomial.map((coefficient) => RATIONAL_FIELD.divide(coefficient, content));
+}
+
+/** Returns the primitive greatest common divisor, by Euclid's algorithm. `left` is nonzero. */
+export function getPolynomialGcd(left, right) {
+  if (right.length === 0) return getPrimitivePart(left);
+  return getPolynomialGcd(right, dividePolynomials(getPrimitivePart(left), right).remainder);
 }

@@ -6,11 +6,13 @@ import {
   createNumber,
   getBase,
   hasNegativeCoefficient,
+  isCallTo,
   isIntegerNode,
   isRadical,
   isRationalNode,
   splitCoefficient,
 } from '../../math/expression/nodes.js';
+import { isDivisor } from '../../math/expression/productParts.js';
 import { formatExactMagnitude } from './formatRational.js';
 import {
   formatDelimitedCall,
@@ -81,12 +83,9 @@ function formatFractionPart(magnitude, factors, format) {
     : formatMultiple(magnitude, factors, format);
 }
 
-function isDivisor(factor) {
-  return factor.type === 'power' && isRationalNode(factor.exponent) && factor.exponent.value.s < 0n;
-}
-
 /** True for x³/3 and (x + 1)/2, and false for ½ ln|x| and ⅓(x + 1)³. */
 function belongsInNumerator(factor) {
+  if (isCallTo(factor, 'abs')) return factor.argument.type === 'symbol';
   if (factor.type !== 'sum') return ['symbol', 'rational'].includes(getBase(factor).type);
   return factor.terms
     .map(splitCoefficient)
@@ -110,7 +109,10 @@ function formatTermMagnitude(term, format) {
 
   if (divisors.length === 0 && decimal) return formatMultiple(decimal, factors, format);
   if (divisors.length === 0 && !factors.every(belongsInNumerator)) {
-    return formatMultiple(formatFraction(numerator, denominator), factors, format);
+    const constants = factors.filter((factor) => factor.isConstant && belongsInNumerator(factor));
+    const fraction = formatFraction(formatFractionPart(numerator, constants, format), denominator);
+    const otherFactors = factors.filter((factor) => !constants.includes(factor));
+    return formatMultiple(fraction, otherFactors, format);
   }
   return formatFraction(
     formatFractionPart(numerator, dividends, format),
@@ -162,4 +164,9 @@ function formatBase(node, format) {
   const latex = formatNode(node, format);
   const isAtom = node.type === 'symbol' || isDelimitedCall(node) || /^[\d.]+$/.test(latex);
   return isAtom ? latex : `(${latex})`;
+}
+
+/** Writes a power with its exponent, where formatLatex would write a root or a fraction. */
+export function formatExponentForm(base, exponent, format = {}) {
+  return `${formatBase(base, format)}^{${formatExponent(exponent, format)}}`;
 }

@@ -1,0 +1,47 @@
+import { expandExpression } from '../../../expression/expandExpression.js';
+import {
+  containsNode,
+  getBase,
+  getExponent,
+  getFactors,
+  getTerms,
+  isPositiveIntegerNode,
+  isRoot,
+} from '../../../expression/nodes.js';
+import { isDivisor } from '../../../expression/productParts.js';
+import { applyPythagoreanIdentities } from '../../../simplification/trigonometricIdentities.js';
+import { integrateRewritten } from '../ruleRecords.js';
+
+const MAX_TERM_COUNT = 30;
+// A higher power of a sum with a root, such as (1 + √x)⁸, is shorter by substitution.
+const MAX_RADICAL_EXPONENT = 3;
+
+const hasSumAsBase = (factor) => getBase(factor).type === 'sum';
+const isExpandable = (factor) => hasSumAsBase(factor) && isPositiveIntegerNode(getExponent(factor));
+
+/** Multiplies out the integrand. Over a denominator, this splits the fraction. */
+export function applyExpansion(integrand, search) {
+  const factors = getFactors(integrand);
+  if (integrand.type === 'sum' || !factors.some(isExpandable)) return null;
+  const expanded = expandExpression(integrand);
+  if (getTerms(expanded).length > MAX_TERM_COUNT) return null;
+
+  const collected = applyPythagoreanIdentities(expanded);
+  if (collected !== expanded) {
+    return integrateRewritten(search, collected, {
+      reason: 'expansionWithIdentity',
+      intermediate: expanded,
+    });
+  }
+  const reason = factors.some(isDivisor) ? 'splitFraction' : 'expansion';
+  return integrateRewritten(search, expanded, { reason });
+}
+
+/** Multiplies out the integrand if that leaves no sum in a denominator or under a root. */
+export function applyCompleteExpansion(integrand, search) {
+  const sumPowers = getFactors(integrand).filter(hasSumAsBase);
+  if (!sumPowers.every(isExpandable)) return null;
+  const isHighRadicalPower = (factor) =>
+    getExponent(factor).value.gt(MAX_RADICAL_EXPONENT) && containsNode(factor, isRoot);
+  return sumPowers.some(isHighRadicalPower) ? null : applyExpansion(integrand, search);
+}

@@ -1,0 +1,40 @@
+import { compareConstants } from '../../../expression/constantArithmetic.js';
+import {
+  createAbsoluteValue,
+  createPower,
+  createProduct,
+  createQuotient,
+} from '../../../expression/constructors.js';
+import { createCall } from '../../../expression/functionCalls.js';
+import {
+  ZERO,
+  collectNodes,
+  hasNegativeCoefficient,
+  isExponential,
+  isRationalNode,
+} from '../../../expression/nodes.js';
+import { differentiateExpression } from '../../differentiation/findDerivative.js';
+import { isFunctionOf, isSelfRepeating } from '../integrandShapes.js';
+import { integrateByInverse } from '../substitution/integrateByInverse.js';
+
+/** Substitutes u = e^(kx), where every exponential in the integrand is an integer power of it. */
+export function applyExponentialSubstitution(integrand, search) {
+  const { variable } = search;
+  const isLinearExponential = (node) => isExponential(node) && isSelfRepeating(node, variable);
+  if (!isFunctionOf(integrand, isLinearExponential)) return null;
+
+  const exponentials = collectNodes(integrand, isLinearExponential);
+  const getSlope = ({ exponent }) => differentiateExpression(exponent, variable);
+  const getRate = (node) => createProduct(getSlope(node), createCall('ln', node.base));
+  const [reference] = [...exponentials].sort((left, right) =>
+    compareConstants(left.base, right.base),
+  );
+  const ratios = exponentials.map((node) => createQuotient(getRate(node), getRate(reference)));
+  if (!ratios.every(isRationalNode)) return null;
+
+  const unit = ratios.reduce((divisor, { value }) => divisor.gcd(value), ZERO.value);
+  const hasBothSigns = ratios.some(hasNegativeCoefficient);
+  const slope = hasBothSigns ? createAbsoluteValue(getSlope(reference)) : getSlope(reference);
+  const definition = createPower(reference.base, createProduct(unit, slope, variable));
+  return integrateByInverse(integrand, search, { definition, purpose: 'exponential' });
+}

@@ -1,0 +1,59 @@
+import {
+  createAbsoluteValue,
+  createPower,
+  createProduct,
+  createQuotient,
+  createSum,
+} from '../../../expression/constructors.js';
+import {
+  areEqual,
+  getBase,
+  getExponent,
+  getFactors,
+  getTerms,
+  isIntegerNode,
+  isRoot,
+} from '../../../expression/nodes.js';
+import { combineFractions } from '../../../simplification/combineFractions.js';
+import { integrateRewritten } from '../ruleRecords.js';
+
+/** Writes a + b + c as (2a + b)²/(4a) if b² = 4ac. */
+function factorSquareTrinomial(factor) {
+  const terms = getTerms(factor);
+  if (terms.length !== 3) return factor;
+  for (const middle of terms) {
+    const [first, last] = terms.filter((term) => term !== middle);
+    if (areEqual(createPower(middle, 2), createProduct(4, first, last))) {
+      const root = combineFractions(createSum(createProduct(2, first), middle));
+      return createQuotient(createPower(root, 2), createProduct(4, first));
+    }
+  }
+  return factor;
+}
+
+/** Takes the even part of each power out of a square root: √(x³(x + 1)) is |x|√(x(x + 1)). */
+function extractSquares(factor) {
+  if (!isRoot(factor) || factor.isConstant || factor.exponent.value.d !== 2n) return factor;
+  const radicand = createProduct(
+    ...getFactors(combineFractions(factor.base)).map(factorSquareTrinomial),
+  );
+  const squareRoot = createProduct(
+    ...getFactors(radicand)
+      .filter((part) => !part.isConstant && isIntegerNode(getExponent(part)))
+      .map((part) => createPower(getBase(part), Math.trunc(Number(getExponent(part).value) / 2))),
+  );
+  if (squareRoot.isConstant) return factor;
+  return createProduct(
+    createPower(createAbsoluteValue(squareRoot), factor.exponent.value.mul(2)),
+    createPower(createProduct(radicand, createPower(squareRoot, -2)), factor.exponent),
+  );
+}
+
+/** Simplifies roots such as √(x⁴ + x²), and the perfect squares of arc length problems. */
+export function applyRadicandFactoring(integrand, search) {
+  const factors = getFactors(integrand);
+  if (!factors.some(isRoot)) return null;
+  return integrateRewritten(search, createProduct(...factors.map(extractSquares)), {
+    reason: 'factoredRadicand',
+  });
+}

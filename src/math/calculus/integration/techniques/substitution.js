@@ -1,0 +1,165 @@
+// Substitutes u = g(x) where g′(x) is a factor of the integrand.
+import {
+  createNegation,
+  createPower,
+  createProduct,
+  createQuotient,
+} from '../../../expression/constructors.js';
+import {
+  ZERO,
+  areEqual,
+  collectNodes,
+  containsNode,
+  containsVariable,
+  getBase,
+  getChildren,
+  getExponent,
+  getFactors,
+  getTerms,
+  hasNegativeCoefficient,
+  isCallTo,
+  isExponential,
+  isRoot,
+} from '../../../expression/nodes.js';
+import { partitionFactors, splitConstantFactor } from '../../../expression/productParts.js';
+import { getDegreeBound } from '../../../polynomial/getCoefficients.js';
+import { combineFractions } from '../../../simplification/combineFractions.js';
+import { findCommonFactor } from '../../../simplification/findCommonFactor.js';
+import { measureComplexity } from '../../../simplification/measureComplexity.js';
+import { divideTerms } from '../../../simplification/monomials.js';
+import { isTrigonometricCall } from '../../../simplification/trigonometricFunctions.js';
+import { applyQuotientIdentities } from '../../../simplification/trigonometricIdentities.js';
+import { differentiateExpression } from '../../differentiation/findDerivative.js';
+import { isPolynomial } from '../integrandShapes.js';
+import { findFirstRule, integrateSubstituted } from '../ruleRecords.js';
+import { replaceKernel, solveForKernel } from '../substitution/kernels.js';
+
+const MAX_CANDIDATE_COUNT = 12;
+const MAX_TRIAL_COUNT = 2;
+// x(x + 1)² is multiplied out, and x(x + 1)³ is substituted.
+const MAX_EXPANDED_EXPONENT = 2;
+
+/** Returns the arguments, bases and exponents in `integrand`, and its calls and exponentials. */
+function listDefinitions(integrand) {
+  const isFunction = (node) => !node.isConstant && (node.type === 'call' || node.type === 'power');
+  const outerFactors = getFactors(integrand);
+  const definitions = collectNodes(integrand, isFunction).flatMap((node) => {
+    const isInnerRoot = isRoot(node) && !outerFactors.includes(node);
+    const isCandidate = node.type === 'call' || isExponential(node) || isInnerRoot;
+    return isCandidate && node !== integrand ? [node, ...getChildren(node)] : getChildren(node);
+  });
+  const usable = definitions.filter(
+    (node) => !node.isConstant && node.type !== 'symbol' && !isCallTo(node, 'abs'),
+  );
+  return [...new Map(usable.map((node) => [node.key, node])).values()].slice(
+    0,
+    MAX_CANDIDATE_COUNT,
+  );
+}
+
+/** Pulls the common factor out of a sum, and makes the first term of the rest positive. */
+function normalizeSum(factor) {
+  if (factor.type !== 'sum') return factor;
+  const commonFactor = findCommonFactor(factor);
+  const cofactor = divideTerms(factor, commonFactor);
+  if (!hasNegativeCoefficient(getTerms(cofactor)[0])) return [commonFactor, cofactor];
+  return [createNegation(commonFactor), createNegation(cofactor)];
+}
+
+const isSamePowerKind = (left, right) =>
+  areEqual(getBase(left), getBase(right)) &&
+  hasNegativeCoefficient(getExponent(left)) === hasNegativeCoefficient(getExponent(right));
+
+/** Returns `integrand` / `derivative`, or null if the integrand lacks a factor of `derivative`. */
+function cancelDerivative(integrand, definition, derivative) {
+  const listFactors = (node) =>
+    getFactors(node)
+      .flatMap((factor) => (areEqual(factor, definition) ? factor : normalizeSum(factor)))
+      .flatMap(getFactors);
+  if (derivative.isConstant) return createQuotient(integrand, derivative);
+  const factors = listFactors(integrand);
+  const divisors = listFactors(derivative);
+  const isPresent = (divisor) =>
+    divisor.isConstant || factors.some((factor) => isSamePowerKind(factor, divisor));
+  if (!divisors.every(isPresent)) return null;
+  return createProduct(...factors, ...divisors.map((divisor) => createPower(divisor, -1)));
+}
+
+/** True if multiplying out `node` leaves only powers of `variable`. */
+function isSumOfPowers(node, variable) {
+  return getFactors(node).every(
+    (factor) =>
+      isPolynomial(factor, variable) ||
+      (areEqual(getBase(factor), variable) && !isExponential(factor)),
+  );
+}
+
+/** u = ax + b always applies, so it is used only where it makes the integrand simpler. */
+function isUsefulLinearSubstitution({ definition, newVariable, transformed, solution }) {
+  if (!solution) {
+    return (
+      definition.type === 'sum' ||
+      !containsNode(transformed, (node) => node.type === 'sum' && !node.isConstant)
+    );
+  }
+  if (definition.type !== 'sum' || !isSumOfPowers(transformed, newVariable)) return false;
+  const [power, polynomial] = partitionFactors(transformed, (factor) =>
+    areEqual(getBase(factor), newVariable),
+  );
+  const maxExponent = Math.max(MAX_EXPANDED_EXPONENT, getDegreeBound(polynomial, newVariable));
+  return !isPolynomial(power, newVariable) || getDegreeBound(power, newVariable) > maxExponent;
+}
+
+/** Returns the derivative of `definition` in a form whose factors an integrand is likely to have. */
+function differentiateDefinition(definition, variable) {
+  const derivative = differentiateExpression(definition, variable);
+  const isCompound =
+    derivative?.type === 'product' && derivative.factors.some(({ type }) => type === 'sum');
+  return isCompound ? combineFractions(derivative) : derivative;
+}
+
+function createCandidate(integrand, definition, { variable, newVariable }) {
+  const derivative = differentiateDefinition(definition, variable);
+  if (!derivative || areEqual(derivative, ZERO)) return null;
+  // The derivative of ln(cos x) is a quotient, which an integrand writes as tan x.
+  const isTrigonometricQuotient =
+    isCallTo(definition, 'ln') && containsNode(definition, isTrigonometricCall);
+  const quotient = isTrigonometricQuotient
+    ? applyQuotientIdentities(createQuotient(integrand, derivative))
+    : cancelDerivative(integrand, definition, derivative);
+  if (!quotient) return null;
+
+  const replaced = replaceKernel(quotient, definition, newVariable);
+  const solution = containsVariable(replaced, variable)
+    ? solveForKernel(definition, newVariable)
+    : null;
+  const transformed = solution
+    ? replaceKernel(replaced, solution.kernel, solution.value)
+    : replaced;
+  if (containsVariable(transformed, variable)) return null;
+
+  const candidate = { newVariable, definition, derivative, solution, transformed };
+  return !derivative.isConstant || isUsefulLinearSubstitution(candidate) ? candidate : null;
+}
+
+function compareCandidates(left, right) {
+  const needsOnlyPowerRule = ({ transformed, newVariable }) =>
+    isSumOfPowers(transformed, newVariable);
+  const measureCandidate = ({ transformed }) =>
+    measureComplexity(splitConstantFactor(transformed)[1]);
+  return (
+    needsOnlyPowerRule(right) - needsOnlyPowerRule(left) ||
+    measureCandidate(left) - measureCandidate(right)
+  );
+}
+
+export function applySubstitution(integrand, search) {
+  const variables = { variable: search.variable, newVariable: search.createVariable() };
+  const candidates = listDefinitions(integrand)
+    .map((definition) => createCandidate(integrand, definition, variables))
+    .filter(Boolean)
+    .sort(compareCandidates);
+  return findFirstRule(candidates.slice(0, MAX_TRIAL_COUNT), (candidate) =>
+    integrateSubstituted(search, { name: 'substitution', ...candidate }),
+  );
+}

@@ -1,0 +1,51 @@
+import { areEqual } from '../../../math/expression/nodes.js';
+import { joinEqualities } from '../../../typesetting/latex/latexHelpers.js';
+import { formatScaledIntegral, formatSolvedIntegral } from './integralNotation.js';
+
+const REASON_TEXTS = {
+  commonAngle: 'Use the addition and double-angle formulas to get functions of one angle.',
+  commonDenominator: 'Write the integrand as one fraction.',
+  conjugate: 'Multiply the numerator and the denominator by the conjugate of the denominator.',
+  expansion: 'Multiply out.',
+  expansionWithIdentity: 'Multiply out, and use a Pythagorean identity.',
+  exponentLaws: 'Use the laws of exponents to get a single exponential.',
+  factoredDenominator: 'Factor the denominator.',
+  factoredRadicand: 'Factor under the root. The root of a square is an absolute value.',
+  factoring: 'Factor and simplify.',
+  halfAngle: 'Use a double-angle identity to lower the degree.',
+  hyperbolicDefinitions: 'Write the hyperbolic functions as exponentials.',
+  longDivision:
+    'The degree of the numerator is not below that of the denominator, so use long division.',
+  productToSum: 'Use a product-to-sum identity.',
+  pythagoreanIdentity: 'Use a Pythagorean identity.',
+  quotientIdentities: 'Use the quotient and reciprocal identities.',
+  splitFraction: 'Split the fraction, with one part for each term of the numerator.',
+};
+
+export function explainRewrite(rule, { writer, explainPart, subject = rule }) {
+  const {
+    variable,
+    reason,
+    identities = [],
+    intermediate,
+    children: [child],
+  } = rule;
+  const isIntermediateShown = intermediate && !areEqual(intermediate, child.integrand);
+  writer.addStep(
+    REASON_TEXTS[reason],
+    ...identities.map(writer.formatIdentity),
+    joinEqualities(
+      formatScaledIntegral(rule, writer),
+      ...(isIntermediateShown
+        ? [formatScaledIntegral({ integrand: intermediate, variable }, writer)]
+        : []),
+      formatScaledIntegral(child, writer),
+    ),
+  );
+  explainPart(child, { subject });
+}
+
+export function explainSimplification(rule, { writer, explainPart }) {
+  explainPart(rule.children[0]);
+  writer.addStep('Simplify, and leave out any constant term.', formatSolvedIntegral(rule, writer));
+}

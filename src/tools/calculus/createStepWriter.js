@@ -1,0 +1,56 @@
+import { formatExponentForm, formatLatex } from '../../typesetting/latex/formatLatex.js';
+import { joinEqualities } from '../../typesetting/latex/latexHelpers.js';
+
+// Past this many steps, each part that remains is stated in one step.
+const MAX_DETAILED_STEP_COUNT = 50;
+
+/** Brackets a sum or a negative term, so that it can follow an operator. */
+export function bracketOperand(node, latex) {
+  return node.type === 'sum' || latex.startsWith('-') ? `(${latex})` : latex;
+}
+
+/** Collects the steps of a derivation, and writes its formulas in the problem's number format. */
+export function createStepWriter(format) {
+  const steps = [];
+  const latexByKey = new Map();
+
+  function formatNode(node) {
+    if (!latexByKey.has(node.key)) latexByKey.set(node.key, formatLatex(node, format));
+    return latexByKey.get(node.key);
+  }
+
+  /** Writes a product without multiplying it, as in `cos 3x · 3`. */
+  function formatProduct(first, ...otherFactors) {
+    const firstLatex = first.type === 'sum' ? `(${formatNode(first)})` : formatNode(first);
+    const otherLatex = otherFactors.map((factor) => bracketOperand(factor, formatNode(factor)));
+    return [firstLatex, ...otherLatex].join(' \\cdot ');
+  }
+
+  /** Writes a constant factor that goes before an operator: nothing for 1, and a sign for −1. */
+  function formatCoefficient(constant) {
+    if (constant.type === 'sum') return `(${formatNode(constant)})`;
+    return formatNode(constant).replace(/^(-?)1$/, '$1');
+  }
+
+  return {
+    steps,
+    formatCoefficient,
+    formatNode,
+    formatProduct,
+    formatIdentity: (sides) => joinEqualities(...sides.map(formatNode)),
+    formatPower: (base, exponent) => formatExponentForm(base, exponent, format),
+    hasRoomForDetail: () => steps.length < MAX_DETAILED_STEP_COUNT,
+    /** Each of `lines` is a formula on a line of its own. */
+    addStep(text, ...lines) {
+      steps.push({ text, expr: lines.join(' \\\\ ') });
+    },
+    appendLine(line) {
+      steps[steps.length - 1].expr += ` \\\\ ${line}`;
+    },
+  };
+}
+
+/** Joins short formulas on one line. */
+export function joinFormulas(...formulas) {
+  return formulas.join(', \\quad ');
+}
