@@ -40,6 +40,7 @@ export default {
       ...sharedOptions,
       displayName: 'logic',
       testEnvironment: 'node',
+      transform: { '\\.m?js$': 'babel-jest' },
       setupFiles: ['<rootDir>/test/setupPropertyTests.js'],
       testMatch: ['<rootDir>/{src,test,dev}/**/*.test.js'],
     },

@@ -6,7 +6,7 @@ import { SPACING } from '@/theme/dimensions';
  * Lays out chips in rows that wrap or, with `isScrollable`, in one row that scrolls under its
  * parent's padding. `label` makes it a radio group with that accessible name.
  */
-export function ChipRow({ label, isScrollable = false, children }) {
+export function ChipRow({ label, isScrollable = false, scrollViewRef, children }) {
   const groupProps = label && { role: 'radiogroup', 'aria-label': label };
   if (!isScrollable) {
     return (
@@ -17,6 +17,7 @@ export function ChipRow({ label, isScrollable = false, children }) {
   }
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"

@@ -10,7 +10,9 @@ const TILE_INSET = 2 * (SPACING.lg + SPACING.md);
 /** Tiles go in rows of three, after as many rows of two as it takes to leave none over. */
 function getMinWidth(index, tileCount) {
   const pairedTileCount = [0, 4, 2][tileCount % 3];
-  return index < pairedTileCount ? '44%' : '28%';
+  if (index < pairedTileCount) return '44%';
+  // A lone row of three has no fourth tile to keep out, so it may shrink on a narrow screen.
+  return tileCount === 3 ? '22%' : '26%';
 }
 
 /** The secondary values of a result. A tile that needs more room takes its own row. */

@@ -5,6 +5,7 @@ import { createNegation } from '../../math/expression/constructors.js';
 import {
   containsNode,
   convertToNode,
+  getTerms,
   hasNegativeCoefficient,
   isRationalNode,
 } from '../../math/expression/nodes.js';
@@ -127,10 +128,11 @@ export function formatLinearCombination(pairs, format) {
     if (latex === '0') return [];
     if (factor === '') return latex;
     if (latex === '1' || latex === '-1') return latex.slice(0, -1) + factor;
-    if (coefficient.type === 'sum' && coefficient.terms.every(hasNegativeCoefficient)) {
+
+    const needsBrackets = coefficient.type === 'sum' || /\\(?!frac|sqrt|pi|times)/.test(latex);
+    if (needsBrackets && getTerms(coefficient).every(hasNegativeCoefficient)) {
       return `-(${formatValue(createNegation(coefficient), format)}) ${factor}`;
     }
-    const needsBrackets = coefficient.type === 'sum' || /\\(?!frac|sqrt|pi|times)/.test(latex);
     return joinFactors([needsBrackets ? `(${latex})` : latex, factor]);
   });
   return joinTerms(terms);
