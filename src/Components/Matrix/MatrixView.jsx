@@ -1,15 +1,14 @@
 import { useMemo, useState } from 'react';
 
 import { Button } from '@/Components/Controls/Button';
-import { Card } from '@/Components/Controls/Card';
 import { FieldMessage } from '@/Components/Fields/FieldMessage';
 import { BlankCellsRow } from '@/Components/Matrix/BlankCellsRow';
+import { EigenvectorsCard } from '@/Components/Matrix/EigenvectorsCard';
 import { MatrixGrid } from '@/Components/Matrix/MatrixGrid';
 import { MatrixStepsSheet } from '@/Components/Matrix/MatrixStepsSheet';
 import { MatrixToolbar } from '@/Components/Matrix/MatrixToolbar';
 import { OperationTabs } from '@/Components/Matrix/OperationTabs';
 import { DetailsCard } from '@/Components/Tool/DetailsCard';
-import { FactList } from '@/Components/Tool/FactList';
 import { ResultCard } from '@/Components/Tool/ResultCard';
 import { SolutionSection } from '@/Components/Tool/SolutionSection';
 import { ToolFrame } from '@/Components/Tool/ToolFrame';
@@ -22,16 +21,6 @@ const SYSTEM_PROMPT = 'Enter one equation in each row: A left of the bar, and b 
 function ShowStepsButton({ onPress }) {
   const hasSolution = useToolState((state) => state.solution !== null);
   return hasSolution && <Button label="Show steps" icon="list" onPress={onPress} />;
-}
-
-function EigenvectorsCard({ solution }) {
-  const { facts } = solution.answer;
-  if (!facts) return null;
-  return (
-    <Card title="Eigenvectors">
-      <FactList facts={facts} />
-    </Card>
-  );
 }
 
 export function MatrixView() {

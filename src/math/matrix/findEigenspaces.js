@@ -3,24 +3,21 @@ import { getCommonDenominator } from './getCommonDenominator.js';
 import { mapMatrix } from './matrices.js';
 import { compareReals } from './reals.js';
 import { reduceRows } from './reduceRows.js';
-import { isComplex, multiplyScalars, subtractScalars } from './scalars.js';
+import { getConjugate, isComplex, multiplyScalars, subtractScalars } from './scalars.js';
 import { getNullSpaceBasis } from './solveLinearSystem.js';
 
-// Past this, the whole numbers are harder to read than the fractions.
+// Past this, the integers are harder to read than the fractions.
 const MAX_CLEARED_DENOMINATOR = 10_000;
 
-/** Returns `{ eigenvalue, multiplicity }` for the real roots in ascending order, then the others. */
-function countMultiplicities(roots) {
+/** Returns `{ eigenvalue, multiplicity }` for each distinct root, in ascending order. */
+function countMultiplicities(realRoots) {
   const groups = [];
-  for (const root of roots.filter((value) => !isComplex(value))) {
+  for (const root of realRoots) {
     const group = groups.find(({ eigenvalue }) => compareReals(eigenvalue, root) === 0);
     if (group) group.multiplicity += 1;
     else groups.push({ eigenvalue: root, multiplicity: 1 });
   }
-  return [
-    ...groups.sort((left, right) => compareReals(left.eigenvalue, right.eigenvalue)),
-    ...roots.filter(isComplex).map((eigenvalue) => ({ eigenvalue, multiplicity: 1 })),
-  ];
+  return groups.sort((left, right) => compareReals(left.eigenvalue, right.eigenvalue));
 }
 
 function clearFractions(vector) {
@@ -46,10 +43,25 @@ function findEigenspace(matrix, { eigenvalue, multiplicity }) {
   return { eigenvalue, multiplicity, shiftedMatrix, reducedMatrix, eigenvectors };
 }
 
+function conjugateEigenspace({ eigenvalue, multiplicity, eigenvectors }) {
+  return {
+    eigenvalue: getConjugate(eigenvalue),
+    multiplicity,
+    eigenvectors: mapMatrix(eigenvectors, getConjugate),
+    isConjugate: true,
+  };
+}
+
 /**
- * Returns `{ eigenvalue, multiplicity, eigenvectors }` for each distinct value in `roots`, with the
- * `shiftedMatrix` A − λI and its `reducedMatrix`.
+ * Returns `{ eigenvalue, multiplicity, eigenvectors }` for each distinct value in `roots`, the real
+ * ones first. Each has the `shiftedMatrix` A − λI and its `reducedMatrix`, unless it `isConjugate`
+ * to the one before it.
  */
 export function findEigenspaces(matrix, roots) {
-  return countMultiplicities(roots).map((group) => findEigenspace(matrix, group));
+  const realRoots = roots.filter((root) => !isComplex(root));
+  const realSpaces = countMultiplicities(realRoots).map((group) => findEigenspace(matrix, group));
+  const complexRoot = roots.find(isComplex);
+  if (!complexRoot) return realSpaces;
+  const complexSpace = findEigenspace(matrix, { eigenvalue: complexRoot, multiplicity: 1 });
+  return [...realSpaces, complexSpace, conjugateEigenspace(complexSpace)];
 }

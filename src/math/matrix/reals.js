@@ -2,6 +2,7 @@
 // null once it is too long to read, which also bounds the cost of each later operation.
 import { approximateConstant } from '../expression/approximateConstant.js';
 import {
+  compareConstants,
   divideConstants,
   multiplyConstants,
   simplifyConstant,
@@ -17,7 +18,9 @@ import {
 import { assertRationalSize, createRational, getRationalSign } from '../numbers/rational.js';
 import { addApproximations, applyToDecimals, approximateRational } from './approximations.js';
 
-const CONSTANT_DIGIT_COUNT = 40;
+const CONSTANT_DIGIT_COUNT = 50;
+// The digits of a sine or a logarithm cost far more time than those of a root or of π.
+const CALL_DIGIT_COUNT = 32;
 const MAX_TERM_COUNT = 3;
 const MAX_KEY_LENGTH = 48;
 
@@ -66,9 +69,11 @@ function createReal({ decimal, digitCount }, node = null) {
 
 export function convertToReal(node) {
   if (isRationalNode(node)) return node.value;
-  const rational = approximateConstant(node, CONSTANT_DIGIT_COUNT);
+  const hasCall = containsNode(node, ({ type }) => type === 'call');
+  const digitCount = hasCall ? CALL_DIGIT_COUNT : CONSTANT_DIGIT_COUNT;
+  const rational = approximateConstant(node, digitCount);
   if (isZero(rational)) return ZERO;
-  return createReal(approximateRational(rational, CONSTANT_DIGIT_COUNT), node);
+  return createReal(approximateRational(rational, digitCount), node);
 }
 
 /** Returns a real with no exact node. `decimalOperation` must not cancel leading digits. */
@@ -92,13 +97,19 @@ function checkSize(rational) {
   return rational;
 }
 
+/** Returns ±1 for a `node` such as sin²θ + cos²θ, which is the determinant of a rotation. */
+function simplifyUnitSum(node, { decimal }) {
+  const isUnit = Math.abs(decimal.toNumber()) === 1 && compareConstants(node, decimal.s) === 0;
+  return isUnit ? createNumber(decimal.s) : node;
+}
+
 export function addReals(left, right) {
   if (isZero(left)) return right;
   if (isZero(right)) return left;
   if (isRational(left) && isRational(right)) return checkSize(left.add(right));
   const node = computeNode([left, right], createSum);
   const sum = addApproximations(getApproximation(left), getApproximation(right));
-  if (sum) return createReal(sum, node);
+  if (sum) return createReal(sum, node && simplifyUnitSum(node, sum));
   return node ? convertToReal(node) : ZERO;
 }
 

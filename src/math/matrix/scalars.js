@@ -23,6 +23,11 @@ export function getParts(scalar) {
   return isComplex(scalar) ? [scalar.real, scalar.imaginary] : [scalar, ZERO];
 }
 
+export function getConjugate(scalar) {
+  const [real, imaginary] = getParts(scalar);
+  return createScalar(real, negateReal(imaginary));
+}
+
 export function subtractScalars(minuend, subtrahend) {
   if (!isComplex(minuend) && !isComplex(subtrahend)) return subtractReals(minuend, subtrahend);
   const [a, b] = getParts(minuend);
@@ -45,9 +50,8 @@ export function divideScalars(dividend, divisor) {
   if (dividend === divisor) return ONE;
   if (isComplex(divisor)) {
     const { real, imaginary } = divisor;
-    const conjugate = createScalar(real, negateReal(imaginary));
     const norm = addReals(multiplyReals(real, real), multiplyReals(imaginary, imaginary));
-    return divideScalars(multiplyScalars(dividend, conjugate), norm);
+    return divideScalars(multiplyScalars(dividend, getConjugate(divisor)), norm);
   }
   if (!isComplex(dividend)) return divideReals(dividend, divisor);
   return createScalar(...getParts(dividend).map((part) => divideReals(part, divisor)));

@@ -29,7 +29,7 @@ function listPairRoots({ center, offset, isComplex }) {
 /** Unlike solveQuadratic, this accepts coefficients that are known only approximately. */
 function solveMonicQuadratic(coefficients) {
   const [c, b] = coefficients;
-  const discriminant = subtractReals(multiplyReals(b, b), multiplyReals(createRational(4), c));
+  const discriminant = addReals(multiplyReals(b, b), multiplyReals(createRational(-4), c));
   const pair = {
     center: multiplyReals(createRational(-1, 2), b),
     offset: multiplyReals(createRational(1, 2), getSquareRoot(getMagnitude(discriminant))),

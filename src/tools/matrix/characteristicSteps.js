@@ -121,7 +121,7 @@ export function createCharacteristicSteps(result, notation) {
     createDefinitionStep(matrix, notation),
     createCoefficientStep(result, notation),
     {
-      text: 'This is the characteristic polynomial. Set it to 0.',
+      text: 'Set this characteristic polynomial to zero.',
       expr: notation.formatPolynomialEquation(equation.polynomial, LAMBDA),
     },
     ...STEP_CREATORS_BY_METHOD[equation.method](equation, notation),

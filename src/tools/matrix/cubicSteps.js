@@ -1,4 +1,4 @@
-import { ONE, ZERO, compareReals, getSign, isZero } from '../../math/matrix/reals.js';
+import { ONE, compareReals, getSign, isZero } from '../../math/matrix/reals.js';
 import { LINE_BREAK, LIST_SEPARATOR } from './matrixLatex.js';
 
 const DISCRIMINANT_FORMULA = 'D = \\frac{q^2}{4} + \\frac{p^3}{27}';
@@ -18,11 +18,14 @@ function createSubstitutionStep({ shift, p, q }, notation) {
   const substitution = notation.formatPolynomial([shift, ONE], 't');
   const lines = [
     `\\lambda ${notation.formatRelation([shift])} ${substitution}`,
-    notation.formatPolynomialEquation([q, p, ZERO, ONE], 't'),
+    't^3 + pt + q = 0',
+    `${notation.formatEquation('p', p)}, \\quad ${notation.formatEquation('q', q)}`,
   ];
-  const preparation = isZero(shift) ? 'It already has' : 'First substitute to get';
+  const preparation = isZero(shift)
+    ? 'The cubic has no squared term to remove.'
+    : 'First substitute to remove the squared term.';
   return {
-    text: `There is no simple root, so use the cubic formula. ${preparation} the form t³ + pt + q.`,
+    text: `There is no simple root, so use the cubic formula. ${preparation}`,
     expr: lines.join(LINE_BREAK),
   };
 }

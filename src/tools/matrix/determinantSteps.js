@@ -26,10 +26,11 @@ function formatProductSum({ terms }, { formatOperand, formatRelation }) {
   return `${formatRelation(factorPairs.flat())} ${joinAlternatingTerms(products)}`;
 }
 
-/** `= 10 − 2 + 0`, with the value of each term. */
-function formatTermSum({ terms }, { formatScalar, formatRelation }) {
+/** `= 10 − 2 + 0`, with the value of each term. Empty if the terms do not combine: 4π − 6. */
+function formatTermSum({ terms, value }, { formatScalar, formatRelation }) {
   const values = terms.map((term) => term.value);
-  return `${formatRelation(values)} ${joinTerms(values.map(formatScalar))}`;
+  const sum = joinTerms(values.map(formatScalar));
+  return sum === formatScalar(value) ? '' : `${formatRelation(values)} ${sum}`;
 }
 
 function formatDefinition(name, { matrix }, notation) {
@@ -46,7 +47,7 @@ function createMinorStep({ minor }, columnIndex, notation) {
     `${notation.formatRelation([minor.value])} ${notation.formatScalar(minor.value)}`,
   ];
   return {
-    text: `Term ${columnNumber}: cross out row 1 and column ${columnNumber} to get its minor.`,
+    text: `Cross out row 1 and column ${columnNumber} to get the minor of term ${columnNumber}.`,
     expr: sides.join(' '),
   };
 }

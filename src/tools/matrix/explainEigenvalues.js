@@ -24,16 +24,26 @@ function formatEigenvectors({ eigenvectors }, { formatRelation, formatComponents
   return equations.join(LIST_SEPARATOR);
 }
 
+function formatEigenspace(eigenspace, notation) {
+  return (
+    formatEigenvalue(eigenspace, notation) + LINE_BREAK + formatEigenvectors(eigenspace, notation)
+  );
+}
+
 function createEigenspaceFact(eigenspace, notation) {
   const { multiplicity, eigenvectors } = eigenspace;
   const count = multiplicity === 1 ? '' : `, ${EIGENVECTOR_COUNT_TEXTS[eigenvectors.length]}`;
   return {
     label: `Multiplicity ${multiplicity}${count}`,
-    expr: `${formatEigenvalue(eigenspace, notation)}, \\quad ${formatEigenvectors(eigenspace, notation)}`,
+    expr: formatEigenspace(eigenspace, notation),
   };
 }
 
 function createEigenspaceSteps(eigenspace, notation) {
+  if (eigenspace.isConjugate) {
+    const text = 'A is real, so the conjugate eigenvalue has the conjugate eigenvector.';
+    return [{ text, expr: formatEigenspace(eigenspace, notation) }];
+  }
   const { shiftedMatrix, reducedMatrix, eigenvectors } = eigenspace;
   const reduction = `${notation.formatMatrixEquation('A - \\lambda I', shiftedMatrix)} \\to ${notation.formatMatrix(reducedMatrix)}`;
   return [

@@ -15,7 +15,7 @@ function createAdjugateSteps({ cofactors, adjugate }, { formatMatrixEquation }) 
   }
   return [
     {
-      text: 'The determinant is not 0, so the inverse exists. Find the cofactor of every entry: its minor, with signs that alternate like a chessboard.',
+      text: 'The determinant is not 0, so the inverse exists. Find the cofactor of every entry: its minor, with the signs alternating.',
       expr: `C_{ij} = (-1)^{i+j} M_{ij}${LINE_BREAK}${formatMatrixEquation('C', cofactors)}`,
     },
     { text: 'Transpose the cofactors to get the adjugate.', expr },

@@ -1,6 +1,6 @@
 import { MathError } from '../../math/MathError.js';
 import { mapMatrix } from '../../math/matrix/matrices.js';
-import { getExactNode } from '../../math/matrix/reals.js';
+import { getExactNode, isRational } from '../../math/matrix/reals.js';
 import { getParts, isComplex } from '../../math/matrix/scalars.js';
 import {
   formatDecimal,
@@ -63,7 +63,7 @@ export function createMatrixNotation(format) {
     }
     const value = convertToValue(scalar);
     const exact = getExactLatex(scalar);
-    const isShortDecimal = exact !== null && formatResult(value, format) === exact;
+    const isShortDecimal = isRational(scalar) && formatResult(value, format) === exact;
     return isShortDecimal ? exact : formatDecimal(value, format.decimals);
   }
 

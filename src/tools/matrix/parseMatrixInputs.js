@@ -1,4 +1,4 @@
-import { isRationalNode } from '../../math/expression/nodes.js';
+import { getChildren, isRationalNode } from '../../math/expression/nodes.js';
 import { mapMatrix } from '../../math/matrix/matrices.js';
 import { formatLatex } from '../../typesetting/latex/formatLatex.js';
 import { EIGENVALUE_SIZE_MESSAGE, getCellFields, getMatrixSizes } from './matrixInputs.js';
@@ -6,9 +6,31 @@ import { encloseMatrix } from './matrixLatex.js';
 
 // The time of exact elimination grows with the size and with the square of the digit count.
 const MAX_DIGIT_COUNTS_BY_SIZE = { 2: 2000, 3: 1000, 4: 1000 };
+// Each function call and irrational power is evaluated to high precision, which is slow.
+const MAX_FUNCTION_COUNT = 32;
 
-function countDigits(entries) {
-  return entries.filter(isRationalNode).reduce((total, { key }) => total + key.length, 0);
+function listNodes(roots) {
+  return roots.flatMap((node) => [node, ...listNodes(getChildren(node))]);
+}
+
+function countDigits(nodes) {
+  return nodes.filter(isRationalNode).reduce((total, { key }) => total + key.length, 0);
+}
+
+function countFunctions(nodes) {
+  return nodes.filter(({ type }) => type === 'call' || type === 'power').length;
+}
+
+/** Returns the message for the limit that `entries` exceed, or null. */
+function describeExceededLimit(entries, matrixSize) {
+  const nodes = listNodes(entries);
+  if (countDigits(nodes) > MAX_DIGIT_COUNTS_BY_SIZE[matrixSize]) {
+    return 'These entries have too many digits to work out exactly';
+  }
+  if (countFunctions(nodes) > MAX_FUNCTION_COUNT) {
+    return `A matrix can have at most ${MAX_FUNCTION_COUNT} functions, roots and powers in all`;
+  }
+  return null;
 }
 
 /** Moves the reading of a cell out of `reader`, because the grid shows one for the whole matrix. */
@@ -31,9 +53,8 @@ export function parseMatrixInputs(inputs, reader) {
 
   const cells = mapMatrix(getCellFields(inputs), (field) => readCell(field, reader));
   const entries = mapMatrix(cells, ({ entry }) => entry);
-  if (countDigits(entries.flat().filter(Boolean)) > MAX_DIGIT_COUNTS_BY_SIZE[matrixSize]) {
-    return reader.addError('cells', 'These entries have too many digits to work out exactly');
-  }
+  const limitMessage = describeExceededLimit(entries.flat().filter(Boolean), matrixSize);
+  if (limitMessage) return reader.addError('cells', limitMessage);
 
   const typedEntries = mapMatrix(cells, ({ entry, reading }) => {
     if (!entry) return '\\ldots';

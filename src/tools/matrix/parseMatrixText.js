@@ -4,7 +4,7 @@ const MAX_TEXT_LENGTH = 10_000;
 const NAME_PREFIX_PATTERN = /^[^=≈[{\t\n]*[=≈]/;
 const CONSTRUCTOR_CALL_PATTERN = /^\s*[\w.]+\((\[[^]*\])\)\s*$/;
 const BRACKETED_PATTERN = /^\s*[[{]([^]*)[\]}][\s;]*$/;
-const INNER_ROW_PATTERN = /[[{]([^[\]{}]*)[\]}]/g;
+const ROW_BRACKET_PATTERN = /^\s*[[{]|[\]}][\s,;]*(?:[[{]|$)/g;
 const AUGMENTATION_BAR = ' | ';
 
 // In order of preference. Outside brackets, a comma with no space after it may be a decimal comma.
@@ -31,7 +31,7 @@ function listReadings(text) {
     const lines = text.split(/[\r\n]+/).filter((line) => line !== '');
     return [lines.map((line) => line.split('\t'))];
   }
-  const rows = splitRows(bracketedText?.replace(INNER_ROW_PATTERN, '\n$1\n') ?? text);
+  const rows = splitRows(bracketedText?.replace(ROW_BRACKET_PATTERN, '\n') ?? text);
   const separators = bracketedText === undefined ? PLAIN_SEPARATORS : BRACKETED_SEPARATORS;
   return separators.map((separator) => rows.map((row) => row.split(separator)));
 }

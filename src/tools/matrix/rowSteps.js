@@ -5,9 +5,9 @@ import { LINE_BREAK } from './matrixLatex.js';
 const formatRowName = (rowIndex) => `R_${rowIndex + 1}`;
 
 function describeSwap({ rowIndex, sourceRowIndex, columnIndex, matrix }) {
-  const goal = isZero(matrix[sourceRowIndex][columnIndex]) ? 'that is not 0' : 'of 1';
+  const pivot = isZero(matrix[sourceRowIndex][columnIndex]) ? 'a nonzero entry' : 'a 1';
   return {
-    text: `Swap rows ${rowIndex + 1} and ${sourceRowIndex + 1} to get a pivot ${goal}.`,
+    text: `Swap rows ${rowIndex + 1} and ${sourceRowIndex + 1} to get ${pivot} as the pivot.`,
     operations: [`${formatRowName(rowIndex)} \\leftrightarrow ${formatRowName(sourceRowIndex)}`],
   };
 }

@@ -1,3 +1,4 @@
+import { MathError } from '../../math/MathError.js';
 import { expandDeterminant } from '../../math/matrix/expandDeterminant.js';
 import { findEigenspaces } from '../../math/matrix/findEigenspaces.js';
 import { invertMatrix } from '../../math/matrix/invertMatrix.js';
@@ -21,6 +22,17 @@ const SOLVERS = {
   solve: (augmentedMatrix) => ({ augmentedMatrix, ...solveLinearSystem(augmentedMatrix) }),
 };
 
+/** Elimination and the determinant disagree only if cancellation lost every correct digit. */
+function getRank(matrix, determinant, { pivotColumnIndexes }) {
+  if (!pivotColumnIndexes && !isZero(determinant)) return matrix.length;
+  const rank = (pivotColumnIndexes ?? reduceRows(matrix).pivotColumnIndexes).length;
+  const hasFullRank = rank === matrix.length;
+  if (hasFullRank === isZero(determinant)) {
+    throw new MathError('limitExceeded', `Rank ${rank} contradicts the determinant`);
+  }
+  return rank;
+}
+
 /**
  * Returns the square `matrix` with its `determinant`, cofactor `expansion`, `rank` and `trace`, and
  * what the operation's solver adds.
@@ -30,12 +42,7 @@ export function solveMatrix({ operation, entries }) {
   const matrix = rows.map((row) => row.slice(0, rows.length));
   const expansion = expandDeterminant(matrix);
   const determinant = expansion.value;
-  return {
-    matrix,
-    expansion,
-    determinant,
-    rank: isZero(determinant) ? reduceRows(matrix).pivotColumnIndexes.length : matrix.length,
-    trace: getTrace(matrix),
-    ...SOLVERS[operation](rows, determinant),
-  };
+  const solution = SOLVERS[operation](rows, determinant);
+  const rank = getRank(matrix, determinant, solution);
+  return { matrix, expansion, determinant, rank, trace: getTrace(matrix), ...solution };
 }
