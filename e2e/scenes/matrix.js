@@ -1,4 +1,4 @@
-import { enterMatrix } from '../support/matrixActions.js';
+import { enterMatrix, openStepsSheet } from '../support/matrixActions.js';
 
 export const scenes = {
   empty: (app) => app.openTool('matrix'),
@@ -8,7 +8,7 @@ export const scenes = {
 
   async cofactorSteps(app) {
     await scenes.inverse(app);
-    await app.tapButton('Show steps');
+    await openStepsSheet(app);
   },
 
   async rowSteps(app) {
@@ -24,7 +24,7 @@ export const scenes = {
 
   async cubicSteps(app) {
     await enterMatrix(app, 'Eigenvalues', ['1 2 0', '−3 1 5', '2 2 7']);
-    await app.tapButton('Show steps');
+    await openStepsSheet(app);
   },
 
   async linearSystem(app) {
