@@ -50,6 +50,7 @@ export function PointCallout({ camera, point, latex }) {
         style={[styles.dot, { backgroundColor: resolvePlotColor(colors, color) }, dotStyle]}
       />
       <Animated.View
+        testID="plot-callout"
         onLayout={({ nativeEvent }) => setLabelLayout(nativeEvent.layout)}
         style={[styles.label, { backgroundColor: colors.textPrimary }, labelStyle]}
       >

@@ -53,3 +53,15 @@ export function listRepetitions(start, period, from, to, maxCount = Infinity) {
     periodCount,
   }));
 }
+
+/** Counts how often the `{ y }` samples change between rising and falling. */
+export function countReversals(samples) {
+  let reversalCount = 0;
+  let direction = 0;
+  for (let index = 1; index < samples.length; index += 1) {
+    const nextDirection = Math.sign(samples[index].y - samples[index - 1].y) || direction;
+    if (nextDirection * direction < 0) reversalCount += 1;
+    direction = nextDirection;
+  }
+  return reversalCount;
+}

@@ -1,7 +1,7 @@
 // Adaptive sampling. The x range is cut into cells a few points wide, and a cell is split further
 // only where the curve bends. Lengths are in screen points.
 import { narrowBoundary } from '../numerics/bisection.js';
-import { listRepetitions } from '../numerics/sampling.js';
+import { countReversals, listRepetitions } from '../numerics/sampling.js';
 import { clampValue, scaleViewport } from './viewport.js';
 
 const CELL_WIDTH = 8;
@@ -19,17 +19,6 @@ const DENSE_REVERSAL_COUNT = 5;
 const MIN_PERIOD_WIDTH = 5;
 const FILL_STROKE_SPACING = 2;
 const AREA_CLAMP_FACTOR = 0.99;
-
-function countReversals(samples) {
-  let reversalCount = 0;
-  let direction = 0;
-  for (let index = 1; index < samples.length; index += 1) {
-    const nextDirection = Math.sign(samples[index].y - samples[index - 1].y) || direction;
-    if (nextDirection * direction < 0) reversalCount += 1;
-    direction = nextDirection;
-  }
-  return reversalCount;
-}
 
 class CurveSampler {
   polylines = [];

@@ -1,0 +1,42 @@
+async function openExample(app, title, storedValues) {
+  await app.openTool('graph', storedValues);
+  await app.tapButton('Examples');
+  await app
+    .getButton(new RegExp(`^${title}`))
+    .first()
+    .tap();
+  await app.getButton('Close').waitFor({ state: 'detached' });
+}
+
+export const scenes = {
+  initial: (app) => app.openTool('graph'),
+  async selectedIntercept(app) {
+    await openExample(app, 'A parabola and a line');
+    const plot = app.getFormula(/^Graph of/);
+    const { width, height } = await plot.boundingBox();
+    await plot.tap({ position: { x: 0.65 * width, y: height / 2 } });
+  },
+  async editing(app) {
+    await app.openTool('graph');
+    await app.selectOption('Quadratic');
+    await app.typeOnKeypad('c', '-4');
+  },
+  async squareRoot(app) {
+    await app.openTool('graph');
+    await app.selectOption('Square root');
+    await app.tapButton('Plot');
+  },
+  tangent: (app) => openExample(app, 'The tangent'),
+  async degrees(app) {
+    await app.openTool('graph', { settings: { decimals: 2, angleUnit: 'deg', haptics: true } });
+    await app.selectOption('sin');
+    await app.tapButton('Show −360° to 360°');
+  },
+  typedFunction: (app) => openExample(app, 'A rational function'),
+  threeFunctions: (app) => openExample(app, 'A function and its inverse'),
+  async rangeError(app) {
+    await openExample(app, 'Inverse proportion');
+    await app.fillFields({ 'x from': '20' });
+    await app.page.getByRole('alert').waitFor();
+  },
+};

@@ -1,0 +1,44 @@
+import {
+  createCurve,
+  getExactCoordinates,
+  listPlotFeatures,
+  searchPlotFeatures,
+} from '../../math/graph/plotFeatures.js';
+import { fitEqualScaleViewport, fitViewport } from '../../math/plotting/fitViewport.js';
+import { formatSpeech } from '../../typesetting/formatSpeech.js';
+
+function describeGraph({ sections }) {
+  const descriptions = sections.map(({ equation, interceptFacts }) => {
+    const intercepts = interceptFacts.map(
+      ({ label, expr, text }) => `${label}: ${expr ? formatSpeech(expr) : text}`,
+    );
+    return [`Graph of ${formatSpeech(equation)}`, ...intercepts].join(', ');
+  });
+  return descriptions.join('. ');
+}
+
+/** Returns the Plot props for a solved outcome that do not depend on the plot's size. */
+export function createGraphPlot({ result, answer }) {
+  return {
+    description: describeGraph(answer),
+    curves: result.analyses.map(createCurve),
+    xTickUnit: result.xTickUnit,
+    findFeatures: (xRange) => searchPlotFeatures(result, xRange),
+    formatPoint: (point) => answer.axisNotation.formatPointWithDecimals(getExactCoordinates(point)),
+  };
+}
+
+/** Returns the view of the typed x range in which every feature of `result` is visible. */
+export function fitGraphViewport(result, size) {
+  const { xMin, xMax, analyses, xTickUnit } = result;
+  const { points, asymptotes } = listPlotFeatures(result, { xMin, xMax });
+  const content = {
+    xMin,
+    xMax,
+    curves: analyses.map(createCurve),
+    points: [...points, ...asymptotes],
+  };
+  // An angle and a ratio share no unit, so equal scales mean nothing for them.
+  const equalScaleViewport = xTickUnit === 'number' ? fitEqualScaleViewport(content, size) : null;
+  return equalScaleViewport ?? fitViewport(content);
+}
