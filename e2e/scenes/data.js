@@ -1,3 +1,5 @@
+import { pasteValues } from '../support/dataActions.js';
+
 async function openExample(app, title) {
   await app.openTool('data');
   await app.tapButton('Examples');
@@ -38,6 +40,7 @@ export const scenes = {
   },
   async longList(app) {
     const lines = Array.from({ length: 5000 }, (_, index) => getLogValue(index).toFixed(3));
-    await fillData(app, { Values: lines.join('\n'), Reference: '20' });
+    await fillData(app, { Reference: '20' });
+    await pasteValues(app, lines.join('\n'));
   },
 };

@@ -49,29 +49,36 @@ function Axes({ layout: { countTicks, edgeLabels, axisX, baseline, height }, wid
   );
 }
 
-function Marker({
-  marker: { name, text, x, labelX, direction },
-  layout: { top, baseline },
-  fontSize,
-}) {
+/** Points off the chart from the end of the bars. A line there would suggest a false position. */
+function EdgeArrow({ marker: { x, direction }, y, color }) {
+  const baseX = x + direction * SPACING.xs;
+  const path = `M${baseX} ${y - ARROW_SIZE}l${direction * ARROW_SIZE} ${ARROW_SIZE}L${baseX} ${y + ARROW_SIZE}Z`;
+  return <Path d={path} fill={color} />;
+}
+
+function MarkerLine({ isDashed, color, ...coordinates }) {
   const colors = useColors();
+  const lineProps = { ...coordinates, strokeWidth: BORDER_WIDTHS.outline };
+  if (!isDashed) return <Line {...lineProps} stroke={color} />;
+  return (
+    <>
+      <Line {...lineProps} stroke={colors.cardBackground} />
+      <Line {...lineProps} stroke={color} strokeDasharray={REFERENCE_DASHES} />
+    </>
+  );
+}
+
+function Marker({ marker, layout: { top, baseline }, fontSize }) {
+  const colors = useColors();
+  const { name, text, x, labelX, direction } = marker;
   const isReference = name === 'reference';
   const color = isReference ? colors.series.orange : colors.textPrimary;
-  const lineProps = { x1: x, x2: x, y1: top, y2: baseline };
   return (
-    <G testID={`histogram-${name}`}>
-      <Line {...lineProps} stroke={colors.cardBackground} strokeWidth={2 * BORDER_WIDTHS.outline} />
-      <Line
-        {...lineProps}
-        stroke={color}
-        strokeWidth={BORDER_WIDTHS.outline}
-        strokeDasharray={isReference ? REFERENCE_DASHES : undefined}
-      />
-      {direction !== 0 && (
-        <Path
-          d={`M${x} ${top}l${direction * ARROW_SIZE} ${ARROW_SIZE}L${x} ${top + 2 * ARROW_SIZE}Z`}
-          fill={color}
-        />
+    <G>
+      {direction === 0 ? (
+        <MarkerLine x1={x} x2={x} y1={top} y2={baseline} color={color} isDashed={isReference} />
+      ) : (
+        <EdgeArrow marker={marker} y={baseline - 2 * ARROW_SIZE} color={color} />
       )}
       <SvgText
         x={labelX}

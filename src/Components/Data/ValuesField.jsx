@@ -85,7 +85,7 @@ export function ValuesField({ isAsking }) {
       {...VALUES_FIELD}
       {...textFieldProps}
       label="Values"
-      placeholder="Separate with commas, spaces or new lines"
+      placeholder="Type or paste numbers"
       autoFocus={isTextLong}
       submitBehavior="newline"
       onSubmitEditing={undefined}

@@ -42,13 +42,9 @@ function layoutEdgeLabels(texts, { width, getX, measureText }) {
 
 /** `direction` is −1 or 1 for a reference beyond the left or the right end, and otherwise 0. */
 function createReferenceMarker(position, getX) {
-  const direction = Number(position > 1) - Number(position < 0);
-  return {
-    name: 'reference',
-    text: direction === 0 ? 'reference' : 'reference, off scale',
-    x: getX(clampValue(position, 0, 1)) + (direction * PLOT_PADDING) / 3,
-    direction,
-  };
+  if (position < 0) return { name: 'reference', text: '← reference', x: getX(0), direction: -1 };
+  if (position > 1) return { name: 'reference', text: 'reference →', x: getX(1), direction: 1 };
+  return { name: 'reference', text: 'reference', x: getX(position), direction: 0 };
 }
 
 /** Centres each label on its line, then moves the labels apart and inside `width`. */

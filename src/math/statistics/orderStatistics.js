@@ -22,7 +22,7 @@ export function computeFiveNumberSummary(sample) {
   return { minimum, lowerQuartile, median, upperQuartile, maximum };
 }
 
-/** Returns the fences at 1.5 × IQR, and the sorted indexes of the values strictly outside them. */
+/** Returns the fences at 1.5 × IQR, and the sorted values strictly outside them. */
 export function findOutliers(sample, { lowerQuartile, upperQuartile }) {
   const margin = upperQuartile.sub(lowerQuartile).mul(createRational(3, 2));
   const lowerFence = lowerQuartile.sub(margin);
@@ -32,5 +32,9 @@ export function findOutliers(sample, { lowerQuartile, upperQuartile }) {
     ...indexes.slice(0, countValuesBelow(sample, lowerFence)),
     ...indexes.slice(countValuesAtMost(sample, upperFence)),
   ];
-  return { lowerFence, upperFence, outlierIndexes };
+  return {
+    lowerFence,
+    upperFence,
+    outliers: outlierIndexes.map((index) => getSortedValue(sample, index)),
+  };
 }

@@ -5,25 +5,37 @@ import { convertToNumber } from '../../math/numbers/rational.js';
 
 const VALUES_HEADER = ['Index', 'Value'];
 const SUMMARY_HEADER = ['Statistic', 'Result'];
-const SUMMARY_START_PATTERN = /^Statistic,Result\r?$/m;
+// A spreadsheet may save or copy the file with another delimiter.
+const SUMMARY_START_PATTERN = /^Statistic([,;\t])Result\r?$/m;
 const INPUT_LABELS = { name: 'Name', unit: 'Unit', referenceValue: 'Reference', binCount: 'Bins' };
+const COUNT_LABEL = 'n';
+const STATISTIC_LABELS = {
+  mean: 'Mean',
+  standardDeviation: 'Sample SD',
+  standardError: 'Standard error',
+  minimum: 'Min',
+  lowerQuartile: 'Lower quartile',
+  median: 'Median',
+  upperQuartile: 'Upper quartile',
+  maximum: 'Max',
+  lowerLimit: 'Lower 95% limit',
+  upperLimit: 'Upper 95% limit',
+  relativeError: 'Relative error (%)',
+};
+const SUMMARY_LABELS = new Set([
+  SUMMARY_HEADER[0],
+  COUNT_LABEL,
+  ...Object.values({ ...INPUT_LABELS, ...STATISTIC_LABELS }),
+]);
 // Papa Parse's default pattern misses a formula that contains a line break.
 const FORMULA_START_PATTERN = /^[=+\-@\t\r]/;
 
 function listStatisticRows(statistics) {
-  return [
-    ['Mean', statistics.mean],
-    ['Sample SD', statistics.standardDeviation],
-    ['Standard error', statistics.standardError],
-    ['Min', statistics.minimum],
-    ['Lower quartile', statistics.lowerQuartile],
-    ['Median', statistics.median],
-    ['Upper quartile', statistics.upperQuartile],
-    ['Max', statistics.maximum],
-    ['95% interval from', statistics.interval?.lowerLimit],
-    ['95% interval to', statistics.interval?.upperLimit],
-    ['Relative error (%)', statistics.relativeError],
-  ].map(([label, rational]) => [label, rational && convertToNumber(rational)]);
+  const rationals = { ...statistics, ...statistics.interval };
+  return Object.entries(STATISTIC_LABELS).map(([name, label]) => [
+    label,
+    rationals[name] && convertToNumber(rationals[name]),
+  ]);
 }
 
 /** Returns a solved outcome as CSV, with each value at the precision that it was given in. */
@@ -31,7 +43,7 @@ export function formatCsv({ dataset, valueTexts, result }) {
   const valueRows = valueTexts.map((text, index) => [index + 1, text]);
   const summaryRows = [
     ...Object.entries(INPUT_LABELS).map(([name, label]) => [label, dataset[name]]),
-    ['n', result.valueCount],
+    [COUNT_LABEL, result.valueCount],
     ...listStatisticRows(result.statistics),
   ];
   return [
@@ -48,34 +60,22 @@ export function formatCsv({ dataset, valueTexts, result }) {
  * `csvInputs` that it states. Any other text is returned whole.
  */
 export function splitCsvSummary(text) {
-  const summaryIndex = text.includes(SUMMARY_HEADER[0]) ? text.search(SUMMARY_START_PATTERN) : -1;
-  if (summaryIndex === -1) return { valuesText: text, csvInputs: {} };
+  const match = text.includes(SUMMARY_HEADER[0]) && SUMMARY_START_PATTERN.exec(text);
+  if (!match) return { valuesText: text, csvInputs: {} };
 
-  const lines = text.slice(summaryIndex).split('\n');
-  const summaryLabels = [
-    SUMMARY_HEADER[0],
-    ...Object.values(INPUT_LABELS),
-    'n',
-    ...listStatisticRows({}).map(([label]) => label),
-  ];
-  const isSummaryLine = (line) => summaryLabels.includes(line.split(',', 1)[0]);
-  const cellsByLabel = new Map(
-    Papa.parse(
-      lines
-        .filter(isSummaryLine)
-        .map((line) => line.trim())
-        .join('\n'),
-      { delimiter: ',' },
-    ).data,
-  );
+  const delimiter = match[1];
+  const lines = text.slice(match.index).split(/\r?\n/);
+  const isSummaryLine = (line) => SUMMARY_LABELS.has(line.split(delimiter, 1)[0]);
+  const { data: rows } = Papa.parse(lines.filter(isSummaryLine).join('\n'), { delimiter });
+  const textsByLabel = new Map(rows);
   const inputEntries = Object.entries(INPUT_LABELS).map(([name, label]) => [
     name,
-    cellsByLabel.get(label)?.replace(/^'/, ''),
+    textsByLabel.get(label)?.replace(/^'/, ''),
   ]);
   // Values added below the summary stay, on their own line numbers.
   const otherLines = lines.map((line) => (isSummaryLine(line) ? '' : line));
   return {
-    valuesText: text.slice(0, summaryIndex) + otherLines.join('\n'),
+    valuesText: text.slice(0, match.index) + otherLines.join('\n'),
     csvInputs: Object.fromEntries(inputEntries),
   };
 }

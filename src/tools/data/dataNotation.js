@@ -8,7 +8,7 @@ import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import { formatExactMagnitude } from '../../typesetting/latex/formatRational.js';
 import { roundValue } from '../../typesetting/latex/formatValue.js';
 
-const GUARD_DIGIT_COUNT = 2;
+const GUARD_DIGIT_COUNT = 1;
 const MAX_UNROUNDED_DIGIT_COUNT = 10;
 const MAX_WORKING_DIGIT_COUNT = 16;
 const MIN_POSITIONAL_EXPONENT = -3;

@@ -5,8 +5,8 @@ import { formatFraction, joinTerms } from '../../typesetting/latex/latexHelpers.
 import { formatCount } from './dataNotation.js';
 import { describeReference, formatInterval } from './describeReport.js';
 
-const MAX_SUM_TERM_COUNT = 6;
-const MAX_SQUARE_TERM_COUNT = 3;
+const MAX_TERM_COUNT = 6;
+const MAX_SERIES_LENGTH = 36;
 const CRITICAL_VALUE_DECIMALS = 3;
 
 /** `=` if all of the rounded `parts` are exact, or else `≈`. */
@@ -15,20 +15,23 @@ const formatRightSide = (rounded) => `${getRelation(rounded)} ${rounded.latex}`;
 const formatDifference = (left, right) =>
   `${left.latex} - ${right.latex.startsWith('-') ? `(${right.latex})` : right.latex}`;
 
-/** Adds a term for each value. Past `maxCount` terms, an ellipsis stands for the middle ones. */
-function formatSeries(values, maxCount, { roundLocation }, formatTerm) {
-  const isShortened = values.length > maxCount;
-  const shownValues = isShortened ? [...values.slice(0, 2), values[values.length - 1]] : values;
-  const parts = shownValues.map((value) =>
-    roundLocation(createRational(value.numerator, value.denominator)),
-  );
-  const terms = parts.map(formatTerm);
-  if (isShortened) terms.splice(-1, 0, '\\ldots');
-  return { latex: joinTerms(terms), isExact: parts.every(({ isExact }) => isExact) };
+/** Adds a term for each value, and ends with an ellipsis where the sum would be too long to read. */
+function formatSeries(values, { roundLocation }, formatTerm) {
+  const terms = [];
+  let isExact = true;
+  for (const { numerator, denominator } of values) {
+    if (terms.length === MAX_TERM_COUNT || terms.join('').length > MAX_SERIES_LENGTH) {
+      return { latex: joinTerms([...terms, '\\ldots']), isExact };
+    }
+    const value = roundLocation(createRational(numerator, denominator));
+    terms.push(formatTerm(value));
+    isExact &&= value.isExact;
+  }
+  return { latex: joinTerms(terms), isExact };
 }
 
 function createMeanSteps({ values }, { sum, mean }, notation) {
-  const series = formatSeries(values, MAX_SUM_TERM_COUNT, notation, ({ latex }) => latex);
+  const series = formatSeries(values, notation, ({ latex }) => latex);
   const total = notation.roundLocation(sum);
   const result = formatRightSide(notation.roundResult(mean));
   if (values.length === 1)
@@ -54,7 +57,7 @@ function createDeviationSteps({ values }, statistics, notation) {
   }
   const mean = notation.roundLocation(statistics.mean);
   const formatSquare = (value) => `(${formatDifference(value, mean)})^2`;
-  const series = formatSeries(values, MAX_SQUARE_TERM_COUNT, notation, formatSquare);
+  const series = formatSeries(values, notation, formatSquare);
   const total = notation.roundSpread(statistics.squaredDeviationSum);
   const root = `\\sqrt{${formatFraction(total.latex, values.length - 1)}}`;
   const result = formatRightSide(notation.roundResult(statistics.standardDeviation));

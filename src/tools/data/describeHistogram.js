@@ -22,14 +22,17 @@ function describeSpreadBins(bins) {
   const edges = [bins[0].lowerEdge, ...bins.map(({ upperEdge }) => upperEdge)];
   const axisScale = createEdgeScale(edges, AXIS_DIGIT_COUNT);
   const { formatNumber, powerOfTen } = createEdgeScale(edges, DESCRIPTION_DIGIT_COUNT);
-  const edgeTexts = edges.map((edge) => formatPlainText(formatNumber(edge) + powerOfTen));
+
+  function describeRange({ lowerEdge, upperEdge }, index) {
+    const link = index < bins.length - 1 ? 'to under' : 'to';
+    const range = `${formatNumber(lowerEdge)} \\text{ ${link} } ${formatNumber(upperEdge)}`;
+    return formatPlainText(powerOfTen ? `(${range})${powerOfTen}` : range);
+  }
+
   return {
     edgeLabels: edges.map((edge) => formatPlainText(axisScale.formatNumber(edge))),
     scaleLabel: formatPlainText(axisScale.powerOfTen),
-    ranges: bins.map(
-      (bin, index) =>
-        `${edgeTexts[index]} to ${index < bins.length - 1 ? 'under ' : ''}${edgeTexts[index + 1]}`,
-    ),
+    ranges: bins.map(describeRange),
   };
 }
 

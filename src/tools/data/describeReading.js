@@ -1,4 +1,6 @@
 // Words the result of readValues for the user.
+import { normalizeSigns } from '../../math/parser/normalizeText.js';
+import { formatTickLabel } from '../../math/plotting/ticks.js';
 import { MAX_ENTRY_COUNT, MAX_TEXT_SIZE, MAX_VALUE_COUNT } from './dataLimits.js';
 import { formatCount, formatList } from './dataNotation.js';
 import { ALL_COLUMNS } from './reader/chooseColumn.js';
@@ -24,9 +26,9 @@ const SKIP_REASONS = {
 };
 
 const COMMA_ROLE_NAMES = {
-  decimal: 'decimal marks',
-  grouping: 'thousands marks',
-  separator: 'separators',
+  decimal: 'decimal mark',
+  grouping: 'thousands mark',
+  separator: 'separator',
 };
 
 function quoteText(text) {
@@ -45,7 +47,7 @@ function formatCommaExample(example, role) {
 
 function askCommaRole({ example, options }) {
   const readings = options.map((role) => formatCommaExample(example, role));
-  return `Does ${quoteText(example)} mean ${readings.join(', or ')}?`;
+  return `The comma is ambiguous: does ${quoteText(example)} mean ${readings.join(', or ')}?`;
 }
 
 const ERROR_DESCRIBERS = {
@@ -78,9 +80,13 @@ export function describeSkippedText({ text, lineNumber, reason }) {
 function describeComma({ role, options, example }) {
   return {
     role,
-    text: role && `Commas were read as ${COMMA_ROLE_NAMES[role]}.`,
+    text: role && `Commas were read as ${COMMA_ROLE_NAMES[role]}s.`,
     example: quoteText(example),
-    options: options.map((value) => ({ value, label: formatCommaExample(example, value) })),
+    options: options.map((value) => ({
+      value,
+      label: formatCommaExample(example, value),
+      meaning: COMMA_ROLE_NAMES[value],
+    })),
   };
 }
 
@@ -94,30 +100,39 @@ function describeColumns({ options, selection }) {
   return { selection, options: [...choices, ...allChoices] };
 }
 
-function listNotes({ convertedCell, spacedNumber, unit }, typedUnit) {
-  const formatNumber = (number) =>
-    String(Number(number.toPrecision(CONVERTED_DIGIT_COUNT))).replace('-', '−');
+function describeConversion({ text, number }) {
+  const numberText = formatTickLabel(Number(number.toPrecision(CONVERTED_DIGIT_COUNT)));
+  return `${quoteText(text)} was read as ${numberText}.`;
+}
+
+function listNotes({ convertedCell, spacedNumber, pointGroupedNumber, unit }, typedUnit) {
+  const hasUnitConflict = unit && typedUnit && unit !== typedUnit;
   return [
-    convertedCell &&
-      `${quoteText(convertedCell.text)} was read as ${formatNumber(convertedCell.number)}.`,
+    convertedCell && describeConversion(convertedCell),
     spacedNumber &&
       `Spaces separate values. If ${quoteText(spacedNumber)} is one number, remove its space.`,
-    unit &&
-      typedUnit &&
-      unit !== typedUnit &&
+    pointGroupedNumber &&
+      `${quoteText(pointGroupedNumber)} was read as a decimal. If points mark thousands, remove them.`,
+    hasUnitConflict &&
       `The data says ${quoteText(unit)} and Unit says ${quoteText(typedUnit)}. Nothing was converted.`,
   ].filter(Boolean);
 }
 
-/** Returns what the screen shows under the values, whatever the outcome's status is. */
-export function describeReading(reading, typedUnit) {
+/**
+ * Returns what the screen shows under the values, whatever the outcome's status is.
+ * `endsUnfinished` means that the last skipped text is still being typed, such as `5.1×10^`.
+ */
+export function describeReading(reading, inputs) {
   const { values, skipped, comma, columns, error } = reading;
+  const lastSkippedText = skipped[skipped.length - 1]?.text;
+  const textEnd = normalizeSigns(inputs.valuesText.slice(-MAX_QUOTED_LENGTH));
   return {
     valueCount: values.length,
     errorCode: error?.code,
     comma: comma?.options.length > 0 ? describeComma(comma) : undefined,
     columns: columns && describeColumns(columns),
-    notes: listNotes(reading, typedUnit),
+    notes: listNotes(reading, inputs.unit.trim()),
     skipped,
+    endsUnfinished: lastSkippedText !== undefined && textEnd.endsWith(lastSkippedText),
   };
 }

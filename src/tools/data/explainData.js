@@ -1,5 +1,4 @@
 import { convertToNumber } from '../../math/numbers/rational.js';
-import { getSortedValue } from '../../math/statistics/sample.js';
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import { appendUnit, createDataNotation, formatCount, formatList } from './dataNotation.js';
 import { createDataSteps } from './dataSteps.js';
@@ -45,13 +44,11 @@ function listDetails(statistics, unit, { roundLocation, roundSpread }) {
   ];
 }
 
-function listOutlierNotes({ sample, statistics: { outlierIndexes } }, { formatLocationText }) {
-  if (outlierIndexes.length === 0) return [];
-  const formatOutlier = (index) => formatLocationText(getSortedValue(sample, index));
-  const list = formatList(outlierIndexes, MAX_LISTED_OUTLIER_COUNT, formatOutlier);
-  return [
-    `${formatCount(outlierIndexes.length, 'possible outlier')} by the 1.5 × IQR rule: ${list}. Nothing was removed.`,
-  ];
+function listOutlierNotes({ outliers }, { formatLocationText }) {
+  if (outliers.length === 0) return [];
+  const list = formatList(outliers, MAX_LISTED_OUTLIER_COUNT, formatLocationText);
+  const countText = formatCount(outliers.length, 'possible outlier');
+  return [`${countText} by the 1.5 × IQR rule: ${list}. Nothing was removed.`];
 }
 
 /** Adds the `histogram` and `report` that the screen draws, and what Save and the CSV store. */
@@ -79,7 +76,7 @@ export function explainData(problem, result, format) {
       tiles: listTiles(statistics, notation),
       facts: report ? [report] : [],
       details: listDetails(statistics, unit, notation),
-      notes: listOutlierNotes(result, notation),
+      notes: listOutlierNotes(statistics, notation),
     },
     explanation: { steps: createDataSteps(problem, result, notation) },
     histogram: { ...describeHistogram(result, unit, notation), isAuto: binCount === null },

@@ -1,4 +1,5 @@
 import { approximateConstant } from '../../math/expression/approximateConstant.js';
+import { convertToNumber } from '../../math/numbers/rational.js';
 import { MAX_BIN_COUNT, MIN_BIN_COUNT } from '../../math/statistics/histogram.js';
 import { FieldReader } from '../shared/FieldReader.js';
 import { splitCsvSummary } from './dataCsv.js';
@@ -13,7 +14,12 @@ const UNFINISHED_ERROR_CODES = ['noValues', 'mixedUnits'];
 
 function readReference(reader) {
   const constant = reader.readConstant('referenceValue', { label: 'Reference', isOptional: true });
-  return constant && approximateConstant(constant);
+  const reference = constant && approximateConstant(constant);
+  // A Dataset stores the reference as a double.
+  if (reference && !Number.isFinite(convertToNumber(reference))) {
+    return reader.addError('referenceValue', 'Reference is too large');
+  }
+  return reference;
 }
 
 function readBinCount(reader) {
@@ -29,7 +35,7 @@ export function parseDataInputs(inputs, reader) {
   const { valuesText, csvInputs } = splitCsvSummary(inputs.valuesText);
   const reading = readValues(valuesText, inputs);
   const impliedInputs = { ...csvInputs, unit: reading.unit ?? csvInputs.unit };
-  reader.feedback = { ...describeReading(reading, inputs.unit.trim()), impliedInputs };
+  reader.feedback = { ...describeReading(reading, inputs), impliedInputs };
 
   if (reading.error) {
     const isUnfinished = UNFINISHED_ERROR_CODES.includes(reading.error.code);

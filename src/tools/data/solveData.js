@@ -17,7 +17,6 @@ export function solveData({ values, reference, binCount }) {
     mean: convertToNumber(moments.mean),
     standardDeviation: moments.standardDeviation && convertToNumber(moments.standardDeviation),
     bins: computeBins(sample, binCount ?? getAutoBinCount(valueCount)),
-    sample,
     statistics: {
       ...moments,
       ...quartiles,

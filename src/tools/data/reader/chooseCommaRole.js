@@ -5,8 +5,10 @@ import { isAxisSequence, isRowCounter } from './sequences.js';
 const MARK_ROLES = ['decimal', 'grouping'];
 const MAX_INSPECTED_LENGTH = 5000;
 const INNER_COMMA_PATTERN = /\d,\d/;
+const OUTER_COMMA_PATTERN = /\d,(?!\d)|\D,\d/;
 const QUOTED_NUMBER_PATTERN = /"[-+$€£]?\d[\d. ]*,\d[^"]{0,40}"/g;
 const OTHER_SEPARATOR_PATTERN = /[\s;|"[\]{}±]+/;
+const DELIMITED_PAIR_PATTERN = /\S *[\t;|]\s*\S/;
 const SINGLE_NAME_PATTERN = /^[^\s,]+(?: ?[([].*[)\]])?$/;
 // 120,135,128 is as likely to be three measurements as one.
 const INTEGER_LIST_PATTERN = /^\d{2,3}(?:,[1-9]\d\d)+$/;
@@ -45,15 +47,15 @@ function startsWithIndexColumn(tokens, lineCount) {
 /** Returns 'yes', 'no' or 'maybe': whether commas that could all be marks separate values. */
 function assessSeparator({ tokens, words, header, dataLines }) {
   if (words.filter((word) => /\d/.test(word)).length < 2 && dataLines.length < 2) return 'yes';
-  const firstLine = dataLines[0].text;
-  if (/\S\s*[\t;|]\s*\S/.test(firstLine.slice(0, MAX_INSPECTED_LENGTH))) return 'no';
+  const firstLine = dataLines[0].text.slice(0, MAX_INSPECTED_LENGTH);
+  if (DELIMITED_PAIR_PATTERN.test(firstLine)) return 'no';
 
   const hasIndexColumn = startsWithIndexColumn(tokens, dataLines.length);
   if (header.includes(',') && header.split(',').length === tokens[0].split(',').length) {
     // "Length, cm" and "Pendulum, run 2" may head a single column.
     return hasIndexColumn || !header.includes(', ') ? 'yes' : 'maybe';
   }
-  if (words.some((word) => /\d,$/.test(word))) return 'maybe';
+  if (words.some((word) => OUTER_COMMA_PATTERN.test(word))) return 'maybe';
   if (tokens.every((token) => INTEGER_LIST_PATTERN.test(token))) return 'maybe';
   return hasIndexColumn && !SINGLE_NAME_PATTERN.test(header) ? 'maybe' : 'no';
 }

@@ -14,12 +14,15 @@ const SUMMARY_START_PATTERN = new RegExp(
   'i',
 );
 const LABEL_START_PATTERN = new RegExp(
-  `${LINE_START_SOURCE}(?:${INDEX_NAME_SOURCE}|n|page|ref|reference)\\b`,
+  `${LINE_START_SOURCE}(?:${INDEX_NAME_SOURCE}|name|n|page|ref|reference|expected|accepted|theory)\\b`,
   'i',
 );
 const MISSING_VALUE_PATTERN = new RegExp(`[\\s,;|"]${MISSING_VALUE_SOURCE}`, 'i');
 const DELIMITED_NUMBER_PATTERN = /[\t;,|] ?"?-?\d/;
+const NAMED_NUMBER_PATTERN = /^\D+[:=]/;
+const EMPTY_CELL_PATTERN = /[\t;,](?:[\t;,]|$)/;
 
+const getDelimiters = ({ text }) => text.replace(/"[^"]*"|[^\t;,|]/g, '');
 const startsWithNumber = ({ text }) => NUMBER_START_PATTERN.test(text);
 const isSummaryLine = ({ text }) => SUMMARY_START_PATTERN.test(text);
 
@@ -31,6 +34,12 @@ function countTokens({ text }) {
 
 const hasNumber = (line) => countTokens(line).numberCount > 0;
 
+/** True if `line` is a header such as `Sample,Mass`, with the same delimiters as `row`. */
+function isHeaderOf(line, row) {
+  if (line === undefined || !LABEL_START_PATTERN.test(line.text) || hasNumber(line)) return false;
+  return getDelimiters(line) !== '' && getDelimiters(line) === getDelimiters(row);
+}
+
 /** Returns why a line among lines of numbers holds no data, or undefined if it may hold some. */
 function getExclusionReason(line) {
   if (startsWithNumber(line)) return undefined;
@@ -38,7 +47,8 @@ function getExclusionReason(line) {
   if (numberCount === 0) return undefined;
   if (isSummaryLine(line)) return 'summary';
   const isSentence = wordCount > numberCount && !DELIMITED_NUMBER_PATTERN.test(line.text);
-  return isSentence || LABEL_START_PATTERN.test(line.text) ? 'remark' : undefined;
+  const isLabelled = LABEL_START_PATTERN.test(line.text) || NAMED_NUMBER_PATTERN.test(line.text);
+  return isSentence || isLabelled ? 'remark' : undefined;
 }
 
 function classifyNumberLines(lines, firstDataIndex) {
@@ -52,17 +62,32 @@ function classifyNumberLines(lines, firstDataIndex) {
   return { headingLines: lines.slice(0, firstDataIndex), dataLines, excludedLines };
 }
 
+/** True for a row without a number under a header: its value is blank or marked as missing. */
+function lacksValue(line, previousLine) {
+  if (MISSING_VALUE_PATTERN.test(line.text)) return true;
+  return (
+    previousLine !== undefined &&
+    getDelimiters(line) === getDelimiters(previousLine) &&
+    EMPTY_CELL_PATTERN.test(line.text) &&
+    !EMPTY_CELL_PATTERN.test(previousLine.text)
+  );
+}
+
 /** The heading ends with its last line of names: one that more numbers follow than precede. */
 function countHeadingLines(lines) {
+  const numberFlags = lines.slice(0, 2 * MAX_HEADING_LINE_COUNT).map(hasNumber);
   let headingLineCount = 0;
-  let numberLineCount = 0;
+  let rowCount = 0;
   lines.slice(0, MAX_HEADING_LINE_COUNT).forEach((line, index) => {
-    const { numberCount, wordCount } = countTokens(line);
-    if (numberCount > 0 || MISSING_VALUE_PATTERN.test(line.text)) {
-      numberLineCount += 1;
-    } else if (numberLineCount === 0 || wordCount > 1) {
-      const nextLines = lines.slice(index + 1, index + 1 + MAX_HEADING_LINE_COUNT);
-      if (nextLines.filter(hasNumber).length > numberLineCount) headingLineCount = index + 1;
+    if (numberFlags[index] || lacksValue(line, lines[index - 1])) {
+      rowCount += 1;
+    } else if (rowCount === 0 || countTokens(line).wordCount > 1) {
+      const isDataRow =
+        rowCount > 0 &&
+        !LABEL_START_PATTERN.test(line.text) &&
+        isHeaderOf(lines[headingLineCount - 1], line);
+      const laterRowCount = numberFlags.slice(index).filter(Boolean).length;
+      if (!isDataRow && laterRowCount > rowCount) headingLineCount = index + 1;
     }
   });
   return headingLineCount;
@@ -85,10 +110,11 @@ function classifyLabelledLines(lines) {
 function followsLabelledRows(lines, index) {
   const isLabelledRow = (line) =>
     !startsWithNumber(line) && DELIMITED_NUMBER_PATTERN.test(line.text);
+  let startIndex = index;
+  while (startIndex > 0 && isLabelledRow(lines[startIndex - 1])) startIndex -= 1;
+  if (startIndex === index || !DELIMITED_NUMBER_PATTERN.test(lines[index].text)) return false;
   return (
-    index > 0 &&
-    isLabelledRow(lines[index - 1]) &&
-    DELIMITED_NUMBER_PATTERN.test(lines[index].text) &&
+    isHeaderOf(lines[startIndex - 1], lines[index]) ||
     lines.filter(isLabelledRow).length > lines.filter(startsWithNumber).length
   );
 }

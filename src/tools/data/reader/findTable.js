@@ -10,6 +10,7 @@ import { MISSING_VALUE_SOURCE, createFullPattern } from './vocabulary.js';
 
 // Longer rows are lists that wrap.
 const MAX_COLUMN_COUNT = 100;
+const SHORT_DATE_PATTERN = /^\d\d?\/\d\d?$/;
 const BLANK_CELL_PATTERN = createFullPattern(`|-+|${MISSING_VALUE_SOURCE}`);
 
 function isNumberList(text, commaRole) {
@@ -26,12 +27,16 @@ function describeColumn(sampleRows, index, commaRole) {
     if (value) numbers.push(value.number);
     else if (text !== '') otherTexts.push(text);
   }
+  const isShortDate = (text = '') => SHORT_DATE_PATTERN.test(text);
+  // 1/15 is a date, not a fraction, where it starts each row of other numbers.
+  const hasDates =
+    index === 0 && sampleRows.every((cells) => isShortDate(cells[0]) && !isShortDate(cells[1]));
   const labels = otherTexts.filter((text) => !BLANK_CELL_PATTERN.test(text));
   return {
     index,
     numbers,
     isEmpty: numbers.length + otherTexts.length === 0,
-    isText: labels.length > numbers.length,
+    isText: hasDates || labels.length > numbers.length,
     hasLists:
       labels.length > numbers.length && labels.every((text) => isNumberList(text, commaRole)),
   };

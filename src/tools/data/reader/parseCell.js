@@ -1,9 +1,9 @@
-import { parsePlainDecimal, parseValue } from './parseValue.js';
+import { parseScientific, parseValue } from './parseValue.js';
 import { DATE_OR_TIME_SOURCE, UNIT_SOURCE, createFullPattern } from './vocabulary.js';
 
 const MAX_CELL_LENGTH = 100;
-const DECIMAL_POINT_PATTERN = /^-?\d+(?:\.\d+)?$/;
-const DECIMAL_COMMA_PATTERN = /^-?\d+(?:,\d+)?$/;
+const DECIMAL_POINT_PATTERN = /^-?\d+(?:\.\d+)?(?:[eE][+-]?\d+)?$/;
+const DECIMAL_COMMA_PATTERN = /^-?\d+(?:,\d+)?(?:[eE][+-]?\d+)?$/;
 const NUMBER_SOURCE = [
   '\\d+ +\\d+/\\d+',
   '[\\d.]*(?:π|pi|√\\(?[\\d.]+\\)?)(?:/\\d+)?',
@@ -33,9 +33,10 @@ export function isNumberLike(text) {
  * the text around it: `suffix`, which may be a unit, `isSuffixAttached` and `uncertainty`.
  */
 export function parseCell(text, commaRole) {
+  // Nearly every cell is a bare decimal, which needs none of the slower patterns below.
   const plainPattern = commaRole === 'decimal' ? DECIMAL_COMMA_PATTERN : DECIMAL_POINT_PATTERN;
   if (text.length <= MAX_CELL_LENGTH && plainPattern.test(text)) {
-    return { value: parsePlainDecimal(text.replace(',', '.')) };
+    return parseScientific(text.replace(',', '.'));
   }
 
   const match = matchQuantity(text);

@@ -4,7 +4,7 @@ import { approximateConstant } from '../../../math/expression/approximateConstan
 import { convertToNumber } from '../../../math/numbers/rational.js';
 import { FieldReader } from '../../shared/FieldReader.js';
 
-const DECIMAL_PATTERN = /^(-?(?:\d+\.?\d*|\.\d+))(?:e([+-]?\d+))?$/i;
+const DECIMAL_PATTERN = /^-?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const SPACE_GROUPED_PATTERN = /^-?[1-9]\d{0,2}(?:[ ']\d{3})+(?:[.,]\d+)?$/;
 const COMMA_GROUPED_PATTERN = /^-?[1-9]\d{0,2}(?:,\d{3})+(?:\.\d*)?$/;
 const POINT_GROUPED_PATTERN = /^-?[1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?$/;
@@ -20,7 +20,7 @@ function getPowerOfTen(exponent) {
 }
 
 /** `decimalText` is digits with an optional minus sign and decimal point. */
-export function parsePlainDecimal(decimalText) {
+function parsePlainDecimal(decimalText) {
   const pointIndex = decimalText.indexOf('.');
   return {
     numerator: BigInt(decimalText.replace('.', '')),
@@ -30,15 +30,18 @@ export function parsePlainDecimal(decimalText) {
   };
 }
 
-function parseScientific([decimalText, mantissa, exponentText = '0']) {
-  const value = parsePlainDecimal(mantissa);
-  if (value.numerator === 0n) return { value };
+/** `decimalText` is a plain decimal with an optional exponent. */
+export function parseScientific(decimalText) {
+  const exponentIndex = decimalText.toLowerCase().indexOf('e');
+  if (exponentIndex === -1) return { value: parsePlainDecimal(decimalText) };
+  const mantissa = parsePlainDecimal(decimalText.slice(0, exponentIndex));
+  if (mantissa.numerator === 0n) return { value: mantissa };
   const number = Number(decimalText);
   if (number === 0 || !Number.isFinite(number)) return { reason: 'outOfRange' };
 
-  const exponent = Number(exponentText);
-  const numerator = value.numerator * getPowerOfTen(Math.max(exponent, 0));
-  const denominator = value.denominator * getPowerOfTen(Math.max(-exponent, 0));
+  const exponent = Number(decimalText.slice(exponentIndex + 1));
+  const numerator = mantissa.numerator * getPowerOfTen(Math.max(exponent, 0));
+  const denominator = mantissa.denominator * getPowerOfTen(Math.max(-exponent, 0));
   return { value: { numerator, denominator, number, decimalText } };
 }
 
@@ -53,7 +56,7 @@ function parseIrrational(text) {
   const constant = new FieldReader({ text }).readConstant('text');
   if (!constant) return { reason: 'notNumber' };
   const number = convertToNumber(approximateConstant(constant));
-  const { value } = parseScientific(DECIMAL_PATTERN.exec(String(number)));
+  const { value } = parseScientific(String(number));
   return { value: { ...value, decimalText: undefined } };
 }
 
@@ -71,8 +74,8 @@ function removeMarks(text, commaRole) {
 
 /** Parses a number without a unit. Returns `{ value }`, or the `{ reason }` that there is none. */
 export function parseValue(text, commaRole) {
-  const decimalMatch = DECIMAL_PATTERN.exec(removeMarks(text, commaRole));
-  if (decimalMatch) return parseScientific(decimalMatch);
+  const decimalText = removeMarks(text, commaRole);
+  if (DECIMAL_PATTERN.test(decimalText)) return parseScientific(decimalText);
   const fractionMatch = FRACTION_PATTERN.exec(text);
   if (fractionMatch) return parseFraction(fractionMatch);
   return IRRATIONAL_PATTERN.test(text) ? parseIrrational(text) : { reason: 'notNumber' };

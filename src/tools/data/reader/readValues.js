@@ -2,31 +2,16 @@ import { MAX_ENTRY_COUNT, MAX_TEXT_SIZE, MAX_VALUE_COUNT } from '../dataLimits.j
 import { chooseColumn } from './chooseColumn.js';
 import { chooseCommaRole } from './chooseCommaRole.js';
 import { classifyLines } from './classifyLines.js';
+import { findPointGroupedNumber, findSpacedNumber } from './findDoubtfulNumbers.js';
 import { findNameUnit } from './findHeader.js';
 import { findTable } from './findTable.js';
 import { normalizeValuesText } from './normalizeValuesText.js';
 import { readCells } from './readCells.js';
-import { sampleItems } from './sampleItems.js';
 import { selectTableCells, selectTokens } from './selectCells.js';
-import { isRowCounter } from './sequences.js';
-import { ANY_SEPARATOR } from './splitCells.js';
 import { splitLines } from './splitLines.js';
 import { transposeRows } from './transposeRows.js';
 
-const SPACED_NUMBER_PATTERN =
-  /(?:^|[;\t]|, ) ?(-?[1-9]\d?(?: \d{3}){1,4}(?:[.,]\d+)?)(?![\d.]| -?\d)/;
-
 const createFailure = (code) => ({ values: [], skipped: [], error: { code } });
-
-/** Returns text such as `1 234.5` that was read as two values, but may be meant as one. */
-function findSpacedNumber(dataLines, table) {
-  if (table && (table.delimiter !== ANY_SEPARATOR || isRowCounter(table.columns[0].numbers))) {
-    return undefined;
-  }
-  return sampleItems(dataLines)
-    .map(({ text }) => SPACED_NUMBER_PATTERN.exec(text)?.[1])
-    .find(Boolean);
-}
 
 /** Returns the `cells` to read, their `name`, and the `titleLines` that are not a table's header. */
 function selectData({ headingLines, dataLines }, table, commaRole, chosenColumn) {
@@ -65,6 +50,7 @@ function readSections(sections, comma, chosenColumn) {
     columns,
     convertedCell,
     spacedNumber: findSpacedNumber(sections.dataLines, table),
+    pointGroupedNumber: comma.role === 'separator' ? findPointGroupedNumber(values) : undefined,
     error: error ?? checkValueCount(values.length),
   };
 }

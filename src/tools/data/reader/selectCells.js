@@ -27,16 +27,18 @@ function isMisaligned(cells, { delimiter, columnCount, columns }) {
   return cells.filter(isNumberLike).length !== columns.filter(({ isText }) => !isText).length;
 }
 
-/** True for a row that leaves the column of row numbers blank, as a total under a table does. */
-function isUnnumbered(cells, { columns: [firstColumn] }) {
-  return cells[firstColumn.index]?.trim() === '' && isRowCounter(firstColumn.numbers);
+/** Returns where the row numbers end for good. The rows from there on are totals or notes. */
+function findFooterIndex(rows, { columns: [firstColumn] }) {
+  if (!isRowCounter(firstColumn.numbers)) return rows.length;
+  const isUnnumbered = (cells) => !/\d/.test(cells[firstColumn.index] ?? '');
+  const index = rows.findIndex(isUnnumbered);
+  return index > 0 && rows.slice(index).every(isUnnumbered) ? index : rows.length;
 }
 
 function selectColumn(lines, rows, table, columnIndex) {
-  const lastIndex = rows.length - 1;
-  const hasTotalRow = rows.findIndex((cells) => isUnnumbered(cells, table)) === lastIndex;
+  const footerIndex = findFooterIndex(rows, table);
   return lines.map((line, rowIndex) => {
-    if (hasTotalRow && rowIndex === lastIndex) return { ...line, reason: 'unnumberedRow' };
+    if (rowIndex >= footerIndex) return { ...line, reason: 'unnumberedRow' };
     if (isMisaligned(rows[rowIndex], table)) return { ...line, reason: 'misalignedRow' };
     const text = rows[rowIndex][columnIndex]?.trim();
     return text ? { text, lineNumber: line.lineNumber } : { ...line, reason: 'emptyCell' };

@@ -26,10 +26,12 @@ export function isAxisSequence(numbers) {
   const steps = getSteps(numbers);
   if (steps.length < 2 || !steps.every((step) => step > 0)) return false;
   const isTimestamp = numbers.every((number) => UNIX_TIME_PATTERN.test(String(number)));
-  if (numbers.length >= MIN_ASCENDING_COUNT || numbers[0] === 0 || isTimestamp) return true;
+  const isElapsedTime = numbers[0] === 0 && numbers.length >= MIN_EVENLY_SPACED_COUNT;
+  if (numbers.length >= MIN_ASCENDING_COUNT || isElapsedTime || isTimestamp) return true;
   if (!steps.every((step) => isSameStep(step, steps[0]))) return false;
   return (
     numbers.length >= MIN_EVENLY_SPACED_COUNT ||
+    numbers[0] === 0 ||
     isSameStep(numbers[0], steps[0]) ||
     (steps[0] === 1 && Number.isInteger(numbers[0]))
   );

@@ -44,4 +44,5 @@ export const INDEX_NAME_SOURCE =
 /** Labels of the rows that a spreadsheet computes from its data. */
 export const SUMMARY_NAME_SOURCE =
   '(?:mean|average|avg|total|subtotal|sum|median|mode|min|minimum|max|maximum|range|count|' +
-  'sd|sem?|std|stde?v|stddev|st\\.? ?dev|standard (?:dev|deviation|error)|variance|mittelwert|summe|moyenne)';
+  'sd|sem?|std|stde?v|stddev|st\\.? ?dev|standard (?:dev|deviation|error)|variance|error|' +
+  'uncertainty|mittelwert|summe|moyenne)';
