@@ -28,12 +28,23 @@ function getNegativePowerSign(exponent) {
   return getNegativeBaseSign(reduceRatio(exponent));
 }
 
+/** A base that could be 0 or of either sign has only positive integer powers for certain. */
+function raiseNearZero(base, exponent) {
+  const isPositiveInteger = exponent?.denominator === 1n && exponent.numerator > 0n;
+  if (!isPositiveInteger) return UNKNOWN_ESTIMATE;
+  if (base.error === 0) return base;
+  const maxBase = { value: 2 * base.error, error: 0, scale: base.scale };
+  const { value, error, scale } = raiseScaledEstimate(maxBase, estimateRatio(exponent), 1);
+  return { value: 0, error: value + error, scale };
+}
+
 function compilePower(node) {
   const estimateBase = compileEstimate(node.base);
   const estimateExponent = compileEstimate(node.exponent);
   const getExactExponent = compileRatio(node.exponent);
   return (index) => {
     const base = estimateBase(index);
+    if (base.error >= Math.abs(base.value)) return raiseNearZero(base, getExactExponent(index));
     const sign = base.value < 0 ? getNegativePowerSign(getExactExponent(index)) : 1;
     return raiseScaledEstimate(base, estimateExponent(index), sign);
   };

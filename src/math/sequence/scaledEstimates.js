@@ -61,11 +61,9 @@ export function removeScale(estimate) {
   return { value: estimate.value * factor * cofactor, error, scale: 0 };
 }
 
-/** Returns sign · |base|^exponent. It is unknown if `base` could be 0. */
+/** Returns sign · |base|^exponent, for a `base` whose error is less than its magnitude. */
 export function raiseScaledEstimate(base, scaledExponent, sign) {
   const magnitude = abs(base.value);
-  if (!(base.error < magnitude)) return UNKNOWN_ESTIMATE;
-
   const exponent = removeScale(scaledExponent);
   const baseLogarithm = Math.log2(magnitude) + base.scale;
   const logarithm = baseLogarithm * exponent.value;
