@@ -1,0 +1,120 @@
+import { estimateConstant } from '../../math/expression/estimateConstant.js';
+import { containsNode, isRationalNode } from '../../math/expression/nodes.js';
+import { convertToDegrees } from '../../math/vector/angles.js';
+import { formatDerivation } from '../../typesetting/latex/formatDerivation.js';
+import { formatExact, formatResult, roundValue } from '../../typesetting/latex/formatValue.js';
+
+// The LaTeX of (5√6 − 5√2)/4 is within this length.
+const MAX_IRRATIONAL_LATEX_LENGTH = 48;
+const LONG_NUMBER_PATTERN = /\.|\d{7}|\\times/;
+
+export const DOT_PRODUCT = 'u \\dotproduct v';
+export const CROSS_PRODUCT = 'u \\crossproduct v';
+
+export function formatNorm(latex) {
+  return `\\left| ${latex} \\right|`;
+}
+
+export function formatTuple(parts) {
+  return `(${parts.join(', ')})`;
+}
+
+/** Like formatExact, but null for √(25 cos² 40° + 9), and for a radical in a decimal problem. */
+function formatSimpleForm(node, format) {
+  if (isRationalNode(node)) return formatExact(node, format);
+  if (format.useDecimals || containsNode(node, ({ type }) => type === 'call')) return null;
+  const latex = formatExact(node, format);
+  const isShort = latex?.length <= MAX_IRRATIONAL_LATEX_LENGTH && !LONG_NUMBER_PATTERN.test(latex);
+  return isShort ? latex : null;
+}
+
+/** Arbitrary precision takes up to a second for a long expression, so doubles are tried first. */
+function roundScalar(node, decimals) {
+  const { value, error } = estimateConstant(node);
+  if (!isRationalNode(node) && Number.isFinite(value + error)) {
+    const rounded = roundValue(value - error, decimals);
+    if (rounded.latex === roundValue(value + error, decimals).latex) return rounded;
+  }
+  return roundValue(node, decimals);
+}
+
+function createScalarForm(node, format) {
+  const latex = formatSimpleForm(node, format);
+  return latex ? { latex, isExact: true, isSimple: true } : roundScalar(node, format.decimals);
+}
+
+// The steps show each component about 20 times. A `format` lasts for one run of the tool.
+const scalarFormsByFormat = new WeakMap();
+
+/** Returns `{ latex, isExact, isSimple }`: the simple form of `node`, or else its decimal. */
+function getScalarForm(node, format) {
+  if (!scalarFormsByFormat.has(format)) scalarFormsByFormat.set(format, new Map());
+  const formsByKey = scalarFormsByFormat.get(format);
+  if (!formsByKey.has(node.key)) formsByKey.set(node.key, createScalarForm(node, format));
+  return formsByKey.get(node.key);
+}
+
+export function hasSimpleForms(nodes, format) {
+  return nodes.every((node) => getScalarForm(node, format).isSimple);
+}
+
+/** Puts ≈ before `latex` if formatScalar rounds any of the `nodes` that it shows. */
+export function markRoundedScalars(latex, nodes, format) {
+  return nodes.every((node) => getScalarForm(node, format).isExact) ? latex : `\\approx ${latex}`;
+}
+
+export function formatScalar(node, format) {
+  return getScalarForm(node, format).latex;
+}
+
+export function formatFactor(node, format) {
+  const latex = formatScalar(node, format);
+  return /[+-]|\\times/.test(latex) ? `(${latex})` : latex;
+}
+
+function formatSquare(node, format) {
+  const latex = formatScalar(node, format);
+  return /^[\d.]+$/.test(latex) || node.type === 'symbol' ? `${latex}^2` : `(${latex})^2`;
+}
+
+/** √(x² + y² + z²) with the components of `vector`. */
+export function formatLengthFormula(vector, format) {
+  const squares = vector.map((component) => formatSquare(component, format));
+  return markRoundedScalars(`\\sqrt{${squares.join(' + ')}}`, vector, format);
+}
+
+export function formatScalarResult(node, format) {
+  if (hasSimpleForms([node], format)) return formatResult(node, format);
+  return markRoundedScalars(formatScalar(node, format), [node], format);
+}
+
+export function formatComponents(vector, format) {
+  return formatTuple(vector.map((component) => formatScalar(component, format)));
+}
+
+export function formatVector(vector, format) {
+  return markRoundedScalars(formatComponents(vector, format), vector, format);
+}
+
+/** formatVector, followed by the decimals if a component is a fraction or irrational. */
+export function formatVectorResult(vector, format) {
+  const latex = formatVector(vector, format);
+  const isDecimal = vector.every(isRationalNode) && !latex.includes('\\frac');
+  if (isDecimal || !hasSimpleForms(vector, format)) return latex;
+
+  const decimals = vector.map((component) => roundValue(component, format.decimals));
+  const relation = decimals.every(({ isExact }) => isExact) ? '=' : '\\approx';
+  return `${latex} \\secondary{${relation} ${formatTuple(decimals.map((part) => part.latex))}}`;
+}
+
+/** The angle in the chosen unit, with the other unit beside it. */
+export function formatAngle(radians, { decimals, angleUnit }) {
+  // Without useDecimals, so that π/2 is never 0.5π.
+  const format = { decimals };
+  const measures = [
+    { node: radians, unit: '\\ \\operatorname{rad}' },
+    { node: convertToDegrees(radians), unit: '\\degree' },
+  ].map(({ node, unit }) => markRoundedScalars(formatScalar(node, format) + unit, [node], format));
+  const [chosen, other] = angleUnit === 'deg' ? measures.reverse() : measures;
+  return `${chosen} \\secondary{${formatDerivation('', other)}}`;
+}
