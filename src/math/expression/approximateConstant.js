@@ -11,10 +11,12 @@ import {
 import { estimateConstant } from './estimateConstant.js';
 import { FUNCTIONS, getNegativeBaseSign } from './functionTable.js';
 import { E, ZERO, areEqual, getChildren, isRationalNode } from './nodes.js';
+import { recordWork } from './workLimit.js';
 
 const DEFAULT_DIGIT_COUNT = 13;
 const GUARD_DIGIT_COUNT = 15;
 const MAX_PRECISION = 400;
+const WORK_PER_SQUARED_DIGIT = 0.25;
 // BigNumber underflows to an exact 0 not far past this exponent.
 const MAX_EXPONENT = 1e11;
 const MAX_TRIGONOMETRIC_ARGUMENT = 1e100;
@@ -43,6 +45,8 @@ function evaluateCallPrecisely(node, Decimal) {
 
 function evaluatePrecisely(node, Decimal) {
   const evaluateChild = (child) => evaluatePrecisely(child, Decimal);
+  const sumsSeries = node.type === 'call' || node.type === 'power' || areEqual(node, E);
+  if (sumsSeries) recordWork(WORK_PER_SQUARED_DIGIT * Decimal.precision ** 2);
   switch (node.type) {
     case 'rational':
       return new Decimal(String(node.value.s * node.value.n)).div(String(node.value.d));

@@ -32,6 +32,10 @@ import {
   splitCoefficient,
 } from './nodes.js';
 import { compareFactors, sortTerms } from './ordering.js';
+import { recordWork } from './workLimit.js';
+
+// Simplifying a radical factors its base.
+const WORK_PER_RADICAL = 4;
 
 /** `factors` are sorted and hold no rational. */
 function attachCoefficient(coefficient, factors) {
@@ -77,6 +81,7 @@ export function createSum(...operands) {
 /** Multiplies a rational, `{ base, exponent }` radicals, and factors with distinct bases. */
 function assembleProduct(coefficient, radicals, factors) {
   if (radicals.length > 0) {
+    recordWork(WORK_PER_RADICAL * radicals.length);
     const simplified = multiplyRadicals(radicals);
     const radicalNodes = simplified.radicals.map(({ base, exponent }) =>
       buildPowerNode(convertToNode(base), convertToNode(exponent)),
@@ -127,7 +132,11 @@ export function createAbsoluteValue(node) {
   if (node.isConstant) return createNegation(node);
   if (hasNegativeCoefficient(getTerms(node)[0])) return createAbsoluteValue(createNegation(node));
   const { nonnegativeFactors, remainder } = splitNonnegativeFactors(node);
-  return createProduct(...nonnegativeFactors, buildCallNode('abs', remainder));
+  const isReciprocal = areEqual(getExponent(remainder), MINUS_ONE);
+  const magnitude = isReciprocal
+    ? createPower(createAbsoluteValue(remainder.base), MINUS_ONE)
+    : buildCallNode('abs', remainder);
+  return createProduct(...nonnegativeFactors, magnitude);
 }
 
 function splitNonnegativeFactors(node) {

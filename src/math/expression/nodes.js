@@ -1,6 +1,7 @@
 // The six node types of the immutable expression tree. Every node has a `key`, equal for equal
 // trees, and `isConstant`, true if it holds no variable. The build functions here do not simplify:
 // use constructors.js and functionCalls.js to get the canonical form.
+import { MathError } from '../MathError.js';
 import { assertRationalSize, createRational } from '../numbers/rational.js';
 import { recordRationalWork, recordWork } from './workLimit.js';
 
@@ -82,6 +83,13 @@ export function isIntegerNode(node) {
 
 export function isPositiveIntegerNode(node) {
   return isIntegerNode(node) && node.value.s > 0n && node.value.n > 0n;
+}
+
+/** Returns the value of an integer node as a number. Throws a MathError if it does not fit. */
+export function getIntegerValue({ value }) {
+  const integer = Number(value.s * value.n);
+  if (Number.isSafeInteger(integer)) return integer;
+  throw new MathError('limitExceeded', `Integer ${integer} is not a safe integer`);
 }
 
 export function isCallTo(node, name) {

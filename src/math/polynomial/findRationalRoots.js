@@ -1,5 +1,6 @@
 // Finds roots by exact bisection on integers. Unlike a search through the divisors of the constant
 // term, its cost grows only with the number of digits.
+import { recordWork } from '../expression/workLimit.js';
 import { MathError } from '../MathError.js';
 import { getBitLength } from '../numbers/integers.js';
 import { createRational, raiseRational } from '../numbers/rational.js';
@@ -7,10 +8,12 @@ import { dividePolynomials, getContent } from './polynomial.js';
 
 // Bounds the size of the intermediate values, and with it the running time.
 const MAX_VALUE_BIT_LENGTH = 4096;
+const WORK_PER_COEFFICIENT = 0.1;
 
 const getMagnitudeBitLength = (integer) => getBitLength(integer < 0n ? -integer : integer);
 
 function getSignAt(coefficients, x) {
+  recordWork(WORK_PER_COEFFICIENT * coefficients.length);
   const value = coefficients.reduceRight((total, coefficient) => total * x + coefficient);
   return Number(value > 0n) - Number(value < 0n);
 }

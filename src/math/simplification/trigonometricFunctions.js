@@ -3,7 +3,14 @@
 // stands for its hyperbolic counterpart too.
 import { createPower, createProduct, createSum } from '../expression/constructors.js';
 import { createCall } from '../expression/functionCalls.js';
-import { areEqual, getBase, getExponent, getFactors, isIntegerNode } from '../expression/nodes.js';
+import {
+  areEqual,
+  getBase,
+  getExponent,
+  getFactors,
+  getIntegerValue,
+  isIntegerNode,
+} from '../expression/nodes.js';
 
 /** `partner` is the other function in the role's Pythagorean identity. */
 export const ROLES = {
@@ -72,7 +79,7 @@ export function splitTrigonometricPowers(term, family) {
   for (const factor of getFactors(term)) {
     if (isInFamily(getBase(factor), family) && isIntegerNode(getExponent(factor))) {
       const { sinePower, cosinePower } = ROLES[getRole(getBase(factor))];
-      const exponent = Number(getExponent(factor).value);
+      const exponent = getIntegerValue(getExponent(factor));
       powers.sinePower += sinePower * exponent;
       powers.cosinePower += cosinePower * exponent;
     } else {

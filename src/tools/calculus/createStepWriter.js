@@ -1,8 +1,10 @@
 import { formatExponentForm, formatLatex } from '../../typesetting/latex/formatLatex.js';
 import { joinEqualities } from '../../typesetting/latex/latexHelpers.js';
+import { orderTerms } from '../../typesetting/latex/orderTerms.js';
 
-// Past this many steps, each part that remains is stated in one step.
+// Past this many steps, or for a result this long, a part is stated in one step.
 const MAX_DETAILED_STEP_COUNT = 50;
+const MAX_DETAILED_KEY_LENGTH = 1000;
 
 /** Brackets a sum or a negative term, so that it can follow an operator. */
 export function bracketOperand(node, latex) {
@@ -39,7 +41,9 @@ export function createStepWriter(format) {
     formatProduct,
     formatIdentity: (sides) => joinEqualities(...sides.map(formatNode)),
     formatPower: (base, exponent) => formatExponentForm(base, exponent, format),
-    hasRoomForDetail: () => steps.length < MAX_DETAILED_STEP_COUNT,
+    hasRoomForDetail: (result) =>
+      steps.length === 0 ||
+      (steps.length < MAX_DETAILED_STEP_COUNT && result.key.length <= MAX_DETAILED_KEY_LENGTH),
     /** Each of `lines` is a formula on a line of its own. */
     addStep(text, ...lines) {
       steps.push({ text, expr: lines.join(' \\\\ ') });
@@ -53,4 +57,9 @@ export function createStepWriter(format) {
 /** Joins short formulas on one line. */
 export function joinFormulas(...formulas) {
   return formulas.join(', \\quad ');
+}
+
+/** Sorts `rules`, one for each term of `sum`, into the order that the terms are printed in. */
+export function orderTermRules(sum, rules) {
+  return orderTerms(sum).map((term) => rules[sum.terms.indexOf(term)]);
 }

@@ -22,6 +22,7 @@ import {
   joinFactors,
   joinTerms,
 } from './latexHelpers.js';
+import { orderTerms } from './orderTerms.js';
 
 const MAX_RADICAL_SIGN_INDEX = 6n;
 const TRIGONOMETRIC_PATTERN = /^(sin|cos|tan|cot|sec|csc)h?$/;
@@ -137,16 +138,7 @@ function formatSum(sum, format) {
     const numerator = createSum(createProduct(createNumber(denominator), sum));
     return formatFraction(formatSum(numerator, format), denominator);
   }
-  const [first, second] = sum.terms;
-  // 1 − x² reads better than −x² + 1, but a root −1 + √2 keeps the order of its conjugate.
-  const isReversed =
-    sum.terms.length === 2 &&
-    hasNegativeCoefficient(first) &&
-    !hasNegativeCoefficient(second) &&
-    !isRationalNode(first);
-  return joinTerms(
-    (isReversed ? [second, first] : sum.terms).map((term) => formatNode(term, format)),
-  );
+  return joinTerms(orderTerms(sum).map((term) => formatNode(term, format)));
 }
 
 function formatNode(node, format) {

@@ -17,9 +17,12 @@ import {
   isCallTo,
 } from '../../expression/nodes.js';
 import { isDivisor, partitionFactors, splitFraction } from '../../expression/productParts.js';
+import { MathError } from '../../MathError.js';
 import { simplifyExpression } from '../../simplification/simplifyExpression.js';
 import { FUNCTION_DERIVATIVES } from './functionDerivatives.js';
 
+// Nested functions multiply a derivative's length. Past this it is unreadable, and slow to typeset.
+const MAX_KEY_LENGTH = 5000;
 const MAX_KEY_LENGTH_FOR_SIMPLIFIED_PARTS = 120;
 
 /** Views a power or a call as an outer function, `createOuter`, of the expression `inner`. */
@@ -137,6 +140,9 @@ function findRule(expression, variable, simplifyPart) {
 
   function differentiate(node) {
     const rule = applyRule(node, variable, differentiate);
+    if (rule.derivative.key.length > MAX_KEY_LENGTH) {
+      throw new MathError('limitExceeded', `Derivative key exceeds ${MAX_KEY_LENGTH} characters`);
+    }
     rule.expression = node;
     if (simplifyPart && node !== expression) rule.derivative = simplifyPart(rule);
     return rule;
@@ -144,7 +150,7 @@ function findRule(expression, variable, simplifyPart) {
   return differentiate(expression);
 }
 
-/** Returns the unsimplified derivative, or null if `expression` holds a step function. */
+/** Like findDerivative, but returns only the unsimplified derivative. */
 export function differentiateExpression(expression, variable) {
   return findRule(expression, variable)?.derivative ?? null;
 }
@@ -156,7 +162,7 @@ function simplifyQuotientPart({ name, derivative }) {
 
 /**
  * Returns the simplified `derivative` and the `rule` record that led to it, or null if `expression`
- * holds a step function. Throws a MathError if a coefficient is too large.
+ * holds a step function. Throws a MathError if the derivative is too large or has no real value.
  */
 export function findDerivative(expression, variable) {
   const isShort = expression.key.length <= MAX_KEY_LENGTH_FOR_SIMPLIFIED_PARTS;

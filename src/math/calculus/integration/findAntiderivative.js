@@ -3,8 +3,8 @@ import { appendSimplification } from './ruleRecords.js';
 import { searchForRule } from './searchForRule.js';
 import { verifyAntiderivative } from './verifyAntiderivative.js';
 
-const SEARCH_WORK_LIMIT = 16_000;
-const VERIFICATION_WORK_LIMIT = 8000;
+const SEARCH_WORK_LIMIT = 8000;
+const VERIFICATION_WORK_LIMIT = 6000;
 
 /**
  * Returns an `antiderivative` of `integrand` and the `rule` record that led to it, or null if the

@@ -6,6 +6,7 @@ import {
   getChildren,
   getFactors,
   isIntegerNode,
+  isRoot,
 } from '../../expression/nodes.js';
 import { getDegreeBound } from '../../polynomial/getCoefficients.js';
 import {
@@ -65,4 +66,11 @@ export function isSelfRepeating(node, variable) {
   return (
     node.type === 'call' && SINUSOID_NAMES.includes(node.name) && isLinear(node.argument, variable)
   );
+}
+
+/** Returns the first quadratic under a square root in `integrand`, or null. */
+export function findQuadraticRadicand(integrand, variable) {
+  const isQuadraticRoot = (node) =>
+    isRoot(node) && node.exponent.value.d === 2n && getDegreeBound(node.base, variable) === 2;
+  return collectNodes(integrand, isQuadraticRoot)[0]?.base ?? null;
 }

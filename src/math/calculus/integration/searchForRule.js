@@ -8,7 +8,7 @@ const MAX_ATTEMPT_COUNT = 250;
 const MAX_NESTED_SUBSTITUTION_COUNT = 5;
 // A derived integral that is this much longer than the original one is not getting easier.
 const MAX_KEY_GROWTH = 600;
-const KEY_LENGTH_PER_MATCHING_WORK_UNIT = 12;
+const KEY_LENGTH_PER_MATCHING_WORK_UNIT = 8;
 
 // Each list has a letter for every nested substitution, whichever letter the problem uses.
 const LETTERS = {

@@ -2,6 +2,7 @@ import { createPower, createSum } from '../../expression/constructors.js';
 import { distributeProducts } from '../../expression/expandExpression.js';
 import { createCall } from '../../expression/functionCalls.js';
 import {
+  areEqual,
   collectNodes,
   containsNode,
   getBase,
@@ -18,6 +19,7 @@ import { computeWithinLimit } from '../../expression/workLimit.js';
 import { combineFractions, expandAndCollect } from '../../simplification/combineFractions.js';
 import { selectSimplest } from '../../simplification/measureComplexity.js';
 import { getRationalContent } from '../../simplification/monomials.js';
+import { rationalizeDenominators } from '../../simplification/rationalizeDenominators.js';
 import { simplifyExpression } from '../../simplification/simplifyExpression.js';
 import { simplifyLogarithms } from './simplifyLogarithms.js';
 
@@ -39,7 +41,9 @@ function simplifyBase(base) {
 /** A textbook prints arcsin((x + 2)/3) and arcsin(2x − 1). */
 function simplifyArgument(argument) {
   const simplified = simplifyBase(argument);
-  const hasFractionalTerm = isSum(simplified) && getRationalContent(simplified).d > 1n;
+  const hasFractionalTerm = getFactors(simplified).some(
+    (factor) => isSum(factor) && getRationalContent(factor).d > 1n,
+  );
   return hasFractionalTerm ? combineFractions(simplified) : simplified;
 }
 
@@ -86,7 +90,12 @@ function simplifyGroup(terms, key) {
   const sum = createSum(...terms);
   // A polynomial part can hide a constant term, as (x + 1)² − 2x does.
   if (key === '') return selectSimplest(sum, dropConstantTerms(expandAndCollect(sum)));
-  return simplifyExpression(sum);
+  const simplified = simplifyExpression(sum);
+  const rationalized = createSum(...terms.map(rationalizeDenominators));
+  if (areEqual(rationalized, sum)) return simplified;
+  // Rationalizing can leave a constant inside the fraction, as in (√(x² + 2x) − x)/x.
+  const separated = dropConstantTerms(distributeProducts(combineFractions(rationalized)));
+  return selectSimplest(simplified, simplifyExpression(separated));
 }
 
 function collectGroups(antiderivative) {

@@ -4,6 +4,7 @@ import { applyCommonAngle } from './techniques/commonAngle.js';
 import { applyCompletingTheSquare } from './techniques/completingTheSquare.js';
 import { applyConjugate } from './techniques/conjugate.js';
 import { applyCyclicParts } from './techniques/cyclicParts.js';
+import { applyEulerSubstitution } from './techniques/eulerSubstitution.js';
 import { applyCompleteExpansion, applyExpansion } from './techniques/expansion.js';
 import { applyExponentialSubstitution } from './techniques/exponentialSubstitution.js';
 import { applyExponentLaws } from './techniques/exponentLaws.js';
@@ -62,6 +63,7 @@ export const TECHNIQUES = [
   applyCommonDenominator,
   applySimplePartialFractions,
   applyConjugate,
+  applyEulerSubstitution,
   applyCompletingTheSquare,
   applyQuadraticReduction,
   applyAbsoluteValueCases,

@@ -1,5 +1,6 @@
 import { createSum } from '../../../math/expression/constructors.js';
 import { joinEqualities, joinTerms } from '../../../typesetting/latex/latexHelpers.js';
+import { orderTermRules } from '../createStepWriter.js';
 import { formatIntegral, formatScaledIntegral, formatSolvedIntegral } from './integralNotation.js';
 import { explainImmediateTerms, isImmediate } from './tableSteps.js';
 
@@ -34,12 +35,13 @@ function mergeTerms(terms) {
 
 export function explainSum(rule, context) {
   const { writer, isOutermost, explainPart, subject = rule } = context;
-  const immediateTerms = rule.children.filter(isImmediate);
+  const terms = orderTermRules(rule.integrand, rule.children);
+  const immediateTerms = terms.filter(isImmediate);
   const groupedTerms = !isOutermost && immediateTerms.length > 1 ? immediateTerms : [];
-  const otherTerms = rule.children.filter((term) => !groupedTerms.includes(term));
+  const otherTerms = terms.filter((term) => !groupedTerms.includes(term));
 
   if (isOutermost) {
-    const integrals = rule.children.map((term) => formatScaledIntegral(term, writer));
+    const integrals = terms.map((term) => formatScaledIntegral(term, writer));
     writer.addStep(
       'Use the sum rule: integrate term by term, with the constant factors in front.',
       joinEqualities(formatIntegral(rule, writer), joinTerms(integrals)),

@@ -14,6 +14,7 @@ import { isImmediate } from './tableSteps.js';
 
 const PURPOSE_TEXTS = {
   root: 'Use a rationalizing substitution to remove the root.',
+  euler: 'Use an Euler substitution to remove the root.',
   exponential: 'Substitute for the exponential.',
   logarithm: 'Substitute for the logarithm.',
 };
@@ -107,6 +108,7 @@ export function explainInverseSubstitution(rule, context) {
     PURPOSE_TEXTS[rule.purpose],
     writer.formatIdentity([rule.newVariable, rule.definition]),
     formatInverse(rule, writer),
+    ...(rule.rootIdentity ? [writer.formatIdentity(rule.rootIdentity)] : []),
   );
   explainNewIntegral(rule, context);
   explainBackSubstitution(rule, context);
@@ -149,8 +151,13 @@ export function explainTrigonometricSubstitution(rule, context) {
       writer.formatIdentity([child.antiderivative, singleAngleForm]),
     );
   }
+  const isAngleShifted =
+    functionName === 'sec' && triangleValues.some(([node]) => areEqual(node, rule.newVariable));
+  const remark = isAngleShifted
+    ? ' In the third quadrant the angle is π more, which only changes the constant.'
+    : '';
   writer.addStep(
-    'Read the values from the right triangle of the substitution.',
+    `Read the values from the right triangle of the substitution.${remark}`,
     joinFormulas(...triangleValues.map(writer.formatIdentity)),
   );
   explainBackSubstitution(rule, context);

@@ -5,7 +5,7 @@ import {
   joinEqualities,
   joinTerms,
 } from '../../../typesetting/latex/latexHelpers.js';
-import { joinFormulas } from '../createStepWriter.js';
+import { joinFormulas, orderTermRules } from '../createStepWriter.js';
 import { isBasicRule } from './basicRuleSteps.js';
 import {
   formatConclusion,
@@ -28,14 +28,15 @@ export function explainSumRule(rule, context, explainRule) {
     writer.addStep('Differentiate term by term.', formatResult(rule, context));
     return;
   }
-  const terms = rule.children.map(({ expression }) =>
+  const children = orderTermRules(rule.expression, rule.children);
+  const terms = children.map(({ expression }) =>
     formatOperator(writer.formatNode(expression), variable),
   );
   writer.addStep(
     'Use the sum rule: differentiate term by term.',
     joinEqualities(formatSubject(rule, context), joinTerms(terms)),
   );
-  rule.children.forEach((child) => explainRule(child, createChildContext(context)));
+  children.forEach((child) => explainRule(child, createChildContext(context)));
   writer.addStep('Add the results.', formatConclusion(rule, context));
 }
 

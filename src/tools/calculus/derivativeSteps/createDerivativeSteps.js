@@ -23,7 +23,7 @@ const EXPLAINERS = {
 function explainRule(rule, context) {
   if (isBasicTerm(rule)) {
     explainBasicTerm(rule, context);
-  } else if (context.writer.hasRoomForDetail() && getPartLetters(context)) {
+  } else if (context.writer.hasRoomForDetail(rule.derivative) && getPartLetters(context)) {
     EXPLAINERS[rule.name](rule, context, explainRule);
   } else {
     context.writer.addStep(

@@ -5,6 +5,7 @@ import {
   getBase,
   getExponent,
   getFactors,
+  getIntegerValue,
   isRationalNode,
 } from '../../../expression/nodes.js';
 import { compareFactors } from '../../../expression/ordering.js';
@@ -45,7 +46,7 @@ export function factorDenominator(denominator, variable, { allowsRadicals = fals
     for (const coefficients of parts) {
       const base = createPolynomial(coefficients, variable);
       const previousMultiplicity = factorsByKey.get(base.key)?.multiplicity ?? 0;
-      const multiplicity = previousMultiplicity + Number(getExponent(power).value);
+      const multiplicity = previousMultiplicity + getIntegerValue(getExponent(power));
       factorsByKey.set(base.key, { base, coefficients, multiplicity });
     }
   }

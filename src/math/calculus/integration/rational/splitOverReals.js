@@ -39,17 +39,7 @@ function splitBiquadratic([c, linear, b, cubic]) {
   return [slope, createNegation(slope)].map((coefficient) => [constant, coefficient, ONE]);
 }
 
-/** x⁴ + ax³ + bx² + ax + 1 = (x² + px + 1)(x² + qx + 1), where p + q = a and pq = b − 2. */
-function splitPalindromicQuartic([constant, linear, b, a]) {
-  if (!areEqual(constant, ONE) || !areEqual(linear, a)) return null;
-  return splitQuadratic([createDifference(b, 2), a])?.map(([p]) => [ONE, p, ONE]);
-}
-
-const SPLITTERS_BY_DEGREE = {
-  2: splitQuadratic,
-  3: splitSumOfCubes,
-  4: (coefficients) => splitBiquadratic(coefficients) ?? splitPalindromicQuartic(coefficients),
-};
+const SPLITTERS_BY_DEGREE = { 2: splitQuadratic, 3: splitSumOfCubes, 4: splitBiquadratic };
 
 /** Returns monic real factors of a polynomial, or the polynomial alone if no pattern applies. */
 export function splitOverReals(coefficients) {

@@ -7,17 +7,14 @@ import { invertFunction } from './invertFunction.js';
 import { replaceKernel } from './kernels.js';
 
 /**
- * Substitutes u = `definition` by solving it for the variable, so du need not be a factor of the
- * integrand. Returns null if `definition` cannot be solved.
+ * Substitutes `newVariable` = `definition`, given the `inverse` that equals the old variable. An
+ * optional `rootIdentity` pairs a root in the integrand with its value in the new variable.
  */
-export function integrateByInverse(integrand, search, { definition, purpose }) {
-  const newVariable = search.createVariable();
-  const inverse = invertFunction(definition, search.variable, newVariable);
-  if (!inverse) return null;
-
+export function substituteKnownInverse(integrand, search, details) {
+  const { newVariable, definition, inverse, rootIdentity = [definition, newVariable] } = details;
   const inverseDerivative = combineFractions(differentiateExpression(inverse, newVariable));
   const substituted = replaceKernel(
-    replaceKernel(integrand, definition, newVariable),
+    replaceKernel(integrand, ...rootIdentity),
     search.variable,
     inverse,
   );
@@ -27,11 +24,21 @@ export function integrateByInverse(integrand, search, { definition, purpose }) {
     : combined;
   return integrateSubstituted(search, {
     name: 'inverseSubstitution',
-    purpose,
-    newVariable,
-    definition,
-    inverse,
     inverseDerivative,
     transformed,
+    ...details,
   });
+}
+
+/**
+ * Substitutes u = `definition` by solving it for the variable, so du need not be a factor of the
+ * integrand. Returns null if `definition` cannot be solved.
+ */
+export function integrateByInverse(integrand, search, { definition, purpose }) {
+  const newVariable = search.createVariable();
+  const inverse = invertFunction(definition, search.variable, newVariable);
+  return (
+    inverse &&
+    substituteKnownInverse(integrand, search, { purpose, newVariable, definition, inverse })
+  );
 }

@@ -6,7 +6,7 @@ import {
   createQuotient,
   createSum,
 } from '../../../expression/constructors.js';
-import { HALF, ZERO, collectNodes, isCallTo } from '../../../expression/nodes.js';
+import { HALF, ZERO, areEqual, collectNodes, isCallTo } from '../../../expression/nodes.js';
 import { substituteExpression } from '../../../expression/transform.js';
 import { catchMathError } from '../../../MathError.js';
 import { getCoefficientsOfDegree } from '../../../polynomial/getCoefficients.js';
@@ -20,6 +20,35 @@ import { replaceKernel } from '../substitution/kernels.js';
 /** Returns the value of `expression` at `point`, or 0 if the point is outside its domain. */
 function evaluateOrZero(expression, variable, point) {
   return catchMathError(() => substituteExpression(expression, variable, point)).value ?? ZERO;
+}
+
+/** Writes the two values as mean ± deviation. */
+function splitAroundMean([first, second]) {
+  return {
+    mean: simplifyExpression(multiplyTerms(createSum(first, second), HALF)),
+    deviation: combineFractions(multiplyTerms(createDifference(first, second), HALF)),
+  };
+}
+
+/** Returns one formula that equals the first piece where g > 0, and the second where g < 0. */
+function joinPieces(pieces, { magnitude, variable, intercept, slope }) {
+  // Pieces that mirror each other, such as √x and √(−x), become one function of |g|.
+  const reflectedPieces = [magnitude, createNegation(magnitude)].map((value, index) =>
+    replaceKernel(
+      pieces[index],
+      variable,
+      createQuotient(createDifference(value, intercept), slope),
+    ),
+  );
+  const reflected = splitAroundMean(reflectedPieces);
+  const isSymmetric = areEqual(reflected.mean, ZERO) || areEqual(reflected.deviation, ZERO);
+  const { mean, deviation } = isSymmetric ? reflected : splitAroundMean(pieces);
+  const sign = createQuotient(magnitude.argument, magnitude);
+  const signedDeviation = selectSimplest(
+    combineFractions(createQuotient(deviation, sign)),
+    createProduct(deviation, sign),
+  );
+  return createSum(mean, signedDeviation);
 }
 
 /**
@@ -46,23 +75,6 @@ export function applyAbsoluteValueCases(integrand, search) {
   const pieces = children.map(({ antiderivative }) =>
     createDifference(antiderivative, evaluateOrZero(antiderivative, variable, zero)),
   );
-  // Each piece is evaluated only on its own side, where the argument is ±|argument|.
-  const [positivePiece, negativePiece] = [magnitude, createNegation(magnitude)].map(
-    (value, index) =>
-      replaceKernel(
-        pieces[index],
-        variable,
-        createQuotient(createDifference(value, intercept), slope),
-      ),
-  );
-  const evenPart = simplifyExpression(multiplyTerms(createSum(positivePiece, negativePiece), HALF));
-  const oddPart = combineFractions(
-    multiplyTerms(createDifference(positivePiece, negativePiece), HALF),
-  );
-  const sign = createQuotient(argument, magnitude);
-  const antiderivative = createSum(
-    evenPart,
-    selectSimplest(createProduct(oddPart, sign), createQuotient(oddPart, sign)),
-  );
+  const antiderivative = joinPieces(pieces, { magnitude, variable, intercept, slope });
   return { name: 'absoluteValue', antiderivative, children, magnitude, zero, pieces };
 }

@@ -4,6 +4,7 @@ import {
   createQuotient,
   createSum,
 } from '../../../expression/constructors.js';
+import { ONE, areEqual } from '../../../expression/nodes.js';
 import { createPolynomial, getCoefficients } from '../../../polynomial/getCoefficients.js';
 import { combineFractions } from '../../../simplification/combineFractions.js';
 import { decomposeFraction } from '../rational/decomposeFraction.js';
@@ -29,9 +30,10 @@ function integrateDecomposition(fraction, search, options) {
   const numerator = createQuotient(fraction.numerator, constant);
   const denominator = multiplyFactors(factors);
   const numeratorCoefficients = getCoefficients(numerator, variable);
-  if (factors.length === 1 && numeratorCoefficients.length < factors[0].coefficients.length) {
-    // The integrand is one partial fraction, at most with its denominator multiplied out.
-    if (factors[0].multiplicity === 1) return null;
+  const isOneFraction =
+    factors.length === 1 && numeratorCoefficients.length < factors[0].coefficients.length;
+  if (isOneFraction && factors[0].multiplicity === 1) return null;
+  if (isOneFraction || !areEqual(constant, ONE)) {
     return integrateRewritten(search, createQuotient(numerator, denominator), {
       reason: 'factoredDenominator',
     });

@@ -7,6 +7,7 @@ import {
   getBase,
   getChildren,
   getFactors,
+  getIntegerValue,
   isIntegerNode,
 } from '../../../expression/nodes.js';
 import { mapChildren } from '../../../expression/transform.js';
@@ -59,7 +60,7 @@ function convertNode(node, target) {
     return { value: createProduct(...parts.map(({ value }) => value)), partnerPower };
   }
   if (node.type === 'power' && isIntegerNode(node.exponent)) {
-    const partnerPower = parts[0].partnerPower * Number(node.exponent.value);
+    const partnerPower = parts[0].partnerPower * getIntegerValue(node.exponent);
     return { value: createPower(parts[0].value, node.exponent), partnerPower };
   }
   const partnerPower =

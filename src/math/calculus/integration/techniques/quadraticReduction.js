@@ -1,5 +1,5 @@
 import { createPower, createProduct } from '../../../expression/constructors.js';
-import { ZERO, areEqual, isIntegerNode } from '../../../expression/nodes.js';
+import { ZERO, areEqual, getIntegerValue, isIntegerNode } from '../../../expression/nodes.js';
 import { isDivisor } from '../../../expression/productParts.js';
 import { getCoefficientsOfDegree } from '../../../polynomial/getCoefficients.js';
 import { integrateRemainder } from '../ruleRecords.js';
@@ -8,7 +8,7 @@ import { integrateRemainder } from '../ruleRecords.js';
 export function applyQuadraticReduction(integrand, search) {
   const { variable } = search;
   if (!isDivisor(integrand) || !isIntegerNode(integrand.exponent)) return null;
-  const exponent = Number(integrand.exponent.value.n);
+  const exponent = -getIntegerValue(integrand.exponent);
   const [c, b, a] = getCoefficientsOfDegree(integrand.base, variable, 2) ?? [];
   if (exponent < 2 || !a || !areEqual(b, ZERO)) return null;
 

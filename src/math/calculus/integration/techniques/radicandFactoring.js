@@ -10,6 +10,7 @@ import {
   getBase,
   getExponent,
   getFactors,
+  getIntegerValue,
   getTerms,
   isIntegerNode,
   isRoot,
@@ -40,7 +41,9 @@ function extractSquares(factor) {
   const squareRoot = createProduct(
     ...getFactors(radicand)
       .filter((part) => !part.isConstant && isIntegerNode(getExponent(part)))
-      .map((part) => createPower(getBase(part), Math.trunc(Number(getExponent(part).value) / 2))),
+      .map((part) =>
+        createPower(getBase(part), Math.trunc(getIntegerValue(getExponent(part)) / 2)),
+      ),
   );
   if (squareRoot.isConstant) return factor;
   return createProduct(

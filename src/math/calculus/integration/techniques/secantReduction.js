@@ -3,6 +3,7 @@ import {
   areEqual,
   createNumber,
   getBase,
+  getIntegerValue,
   isPositiveIntegerNode,
 } from '../../../expression/nodes.js';
 import { createPartner } from '../../../simplification/trigonometricFunctions.js';
@@ -22,7 +23,7 @@ export function applySecantReduction(integrand, search) {
     isPositiveIntegerNode(integrand.exponent);
   if (!isMatch) return null;
 
-  const exponent = Number(integrand.exponent.value);
+  const exponent = getIntegerValue(integrand.exponent);
   const [boundarySign, remainderSign] = FORMULA_SIGNS[call.name];
   const lowerPower = createPower(call, exponent - 2);
   const partner = createPartner(call);

@@ -20,10 +20,9 @@ import {
   getExponent,
   isCallTo,
   isRationalNode,
-  isRoot,
 } from '../../../expression/nodes.js';
 import { replaceNodes } from '../../../expression/transform.js';
-import { getCoefficientsOfDegree, getDegreeBound } from '../../../polynomial/getCoefficients.js';
+import { getCoefficientsOfDegree } from '../../../polynomial/getCoefficients.js';
 import { combineFractions } from '../../../simplification/combineFractions.js';
 import { expandAngle } from '../../../simplification/expandAngles.js';
 import {
@@ -33,7 +32,7 @@ import {
   isTrigonometricCall,
 } from '../../../simplification/trigonometricFunctions.js';
 import { differentiateExpression } from '../../differentiation/findDerivative.js';
-import { isFunctionOf, isLinear } from '../integrandShapes.js';
+import { findQuadraticRadicand, isFunctionOf, isLinear } from '../integrandShapes.js';
 import { applyIdentities } from '../ruleRecords.js';
 
 /** Returns the substituted function and the sides of its reference triangle, or null. */
@@ -133,12 +132,8 @@ function substituteAngle(integrand, search, radicand) {
 }
 
 export function applyTrigonometricSubstitution(integrand, search) {
-  const isQuadraticRoot = (node) =>
-    isRoot(node) &&
-    node.exponent.value.d === 2n &&
-    getDegreeBound(node.base, search.variable) === 2;
-  const [root] = collectNodes(integrand, isQuadraticRoot);
-  return root ? substituteAngle(integrand, search, root.base) : null;
+  const radicand = findQuadraticRadicand(integrand, search.variable);
+  return radicand && substituteAngle(integrand, search, radicand);
 }
 
 /** Substitutes x = sin θ in a function of arcsin x, which needs no root to be useful. */
