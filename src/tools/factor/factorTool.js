@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { defineChoiceInput, defineTextInput } from '../shared/inputSchemas.js';
+import { checkFactorization } from './checkFactorization.js';
 import { explainFactor } from './explainFactor.js';
 import { parseFactorInputs } from './parseFactorInputs.js';
 import { solveFactor } from './solveFactor.js';
@@ -12,9 +13,17 @@ export const factorTool = {
     b: defineTextInput(),
     c: defineTextInput(),
     expression: defineTextInput(),
+    studentAnswer: defineTextInput(),
   }),
   inputsKeptOnClear: ['mode'],
-  parseInputs: parseFactorInputs,
+  parseInputs: (inputs, reader) => ({
+    ...parseFactorInputs(inputs, reader),
+    studentAnswer: inputs.studentAnswer,
+  }),
   solve: solveFactor,
-  explain: explainFactor,
+  explain: (problem, result, format) => ({
+    ...explainFactor(problem, result, format),
+    variableName: problem.variable.name,
+    answerCheck: checkFactorization(problem, result, format),
+  }),
 };
