@@ -11,7 +11,7 @@ import { SPACING } from '@/theme/dimensions';
 
 /** The range and count of one bar. Its arrows reach the bars that are too narrow to tap. */
 function BarReadout({ bars, index, onSelect }) {
-  const { description } = bars[index];
+  const { rangeText, countText, description } = bars[index];
   useAnnouncement(description);
   return (
     <View style={styles.readout}>
@@ -21,9 +21,14 @@ function BarReadout({ bars, index, onSelect }) {
         disabled={index === 0}
         onPress={() => onSelect(index - 1)}
       />
-      <AppText variant="captionBold" style={styles.readoutText}>
-        {description}
-      </AppText>
+      <View style={styles.readoutText}>
+        <AppText variant="cardTitle" style={styles.centered}>
+          {countText}
+        </AppText>
+        <AppText variant="caption" style={styles.centered}>
+          {rangeText}
+        </AppText>
+      </View>
       <Chip
         icon="chevron-right"
         aria-label="Next bar"
@@ -50,7 +55,7 @@ export function HistogramCard({ histogram }) {
       </View>
       <HistogramChart histogram={histogram} selectedIndex={selectedIndex} onBarPress={toggleBar} />
       {histogram.axisLabel !== '' && (
-        <AppText variant="caption" color="textSecondary" style={styles.axisLabel}>
+        <AppText variant="caption" color="textSecondary" style={styles.centered}>
           {histogram.axisLabel}
         </AppText>
       )}
@@ -71,7 +76,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     marginBottom: SPACING.xs,
   },
-  axisLabel: { textAlign: 'center' },
+  centered: { textAlign: 'center' },
   readout: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  readoutText: { flex: 1, textAlign: 'center' },
+  readoutText: { flex: 1 },
 });

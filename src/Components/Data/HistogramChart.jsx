@@ -26,7 +26,7 @@ function Axes({ layout: { countTicks, edgeLabels, axisX, baseline, height }, wid
             y2={y}
             stroke={y === baseline ? colors.border : colors.gridLine}
           />
-          <SvgText x={axisX - SPACING.sm} y={y + fontSize / 3} textAnchor="end" {...textProps}>
+          <SvgText x={axisX - SPACING.xs} y={y + fontSize / 3} textAnchor="end" {...textProps}>
             {text}
           </SvgText>
         </G>

@@ -14,11 +14,11 @@ export function ReadingSummary() {
   const isTyping = useToolState((state) => !state.showsUnfinishedErrors);
   if (!feedback) return null;
 
-  const { valueCount, comma, columns, notes, endsUnfinished } = feedback;
+  const { valueCount, errorCode, comma, columns, notes, endsUnfinished } = feedback;
   const skipped = endsUnfinished && isTyping ? feedback.skipped.slice(0, -1) : feedback.skipped;
   return (
     <>
-      {valueCount > 0 && !comma && !columns && (
+      {valueCount > 0 && !errorCode && !comma && !columns && (
         <AppText variant="caption" color="textSecondary" style={styles.method}>
           Read as one list of numbers.
         </AppText>

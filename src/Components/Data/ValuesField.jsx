@@ -44,7 +44,7 @@ function ValuesPreview(textFieldProps) {
         value={previewText}
         {...textFieldProps}
       />
-      <Note text="Only the start of this long list is shown.">
+      <Note text="Only the start is shown.">
         <Chip
           icon="edit-2"
           label="Edit"

@@ -41,6 +41,11 @@ function describeSingleBin({ minimum }, notation) {
   return { edgeLabels: [valueText], scaleLabel: '', ranges: [valueText] };
 }
 
+function describeBar(valueCount, rangeText) {
+  const countText = formatCount(valueCount, 'value');
+  return { valueCount, rangeText, countText, description: `${rangeText}: ${countText}` };
+}
+
 /** Returns 0 at the minimum and 1 at the maximum. The one bar of equal values is centred on them. */
 function getPosition(value, { minimum, maximum }) {
   if (minimum.equals(maximum)) return 0.5 + value.compare(minimum);
@@ -59,10 +64,9 @@ export function describeHistogram({ bins, statistics }, unit, notation) {
 
   return {
     description: `Histogram of ${formatCount(bins.length, 'bin')} from ${from} to ${appendUnit(to, unit)}, with counts ${counts}`,
-    bars: bins.map(({ valueCount }, index) => ({
-      valueCount,
-      description: `${appendUnit(ranges[index], unit)}: ${formatCount(valueCount, 'value')}`,
-    })),
+    bars: bins.map(({ valueCount }, index) =>
+      describeBar(valueCount, appendUnit(ranges[index], unit)),
+    ),
     edgeLabels,
     axisLabel: appendUnit(scaleLabel, unit),
     meanPosition: getPosition(statistics.mean, statistics),

@@ -9,7 +9,7 @@ import { splitTokens } from './splitTokens.js';
 import { MISSING_VALUE_SOURCE, createFullPattern } from './vocabulary.js';
 
 // Longer rows are lists that wrap.
-const MAX_COLUMN_COUNT = 100;
+const MAX_COLUMN_COUNT = 300;
 const SHORT_DATE_PATTERN = /^\d\d?\/\d\d?$/;
 const BLANK_CELL_PATTERN = createFullPattern(`|-+|${MISSING_VALUE_SOURCE}`);
 

@@ -189,6 +189,10 @@ describe('lines that are not data', () => {
     },
   );
 
+  test('skips a label that ends in a colon whole', () => {
+    expect(readNumbers('Trial 2 at 25 C: 5.2, 5.1')).toEqual([5.2, 5.1]);
+  });
+
   test('refuses UTF-16 that was decoded as UTF-8', () => {
     expect(readValues('5\0.\u00002\0').error).toEqual({ code: 'notText' });
   });

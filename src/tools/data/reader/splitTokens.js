@@ -5,6 +5,7 @@ const WORD_CHARACTER_SOURCE = '[^\\s,;|"[\\]{}±]';
 const WHOLE_PART_SOURCE = '(?:[+-]?\\d+ {1,2}(?=[1-9]\\d?/\\d{1,2}(?![\\d/])))?';
 const REMARK_SOURCE = `\\([^()]{0,80}\\)(?!${WORD_CHARACTER_SOURCE})|(?:#|//) .*`;
 const NUMBERED_LABEL_SOURCE = `${INDEX_NAME_SOURCE} #?\\d{1,4}(?: ?[=:]|(?= +-?\\d))`;
+const LINE_LABEL_SOURCE = '^[a-z][^:,;\\t]{0,60}:(?= )';
 const SINGLE_NUMBER_PATTERN = /^[\d.-]+$/;
 
 /** A token is a word, or several that belong together: `5.2 ± 0.1 cm`, `15 Jan 2024`, `Run 2:`. */
@@ -14,7 +15,14 @@ function createTokenPattern(wordSource) {
   const quantity = `${WHOLE_PART_SOURCE}(?=[+-]?\\.?\\d)${wordSource}${unit}(?: {0,3}${uncertainty}${unit})?`;
   const otherText = `${uncertainty}|±|(?:[<>≤≥] )?${wordSource}`;
   return new RegExp(
-    [DATE_OR_TIME_SOURCE, quantity, REMARK_SOURCE, NUMBERED_LABEL_SOURCE, otherText].join('|'),
+    [
+      LINE_LABEL_SOURCE,
+      DATE_OR_TIME_SOURCE,
+      quantity,
+      REMARK_SOURCE,
+      NUMBERED_LABEL_SOURCE,
+      otherText,
+    ].join('|'),
     'gi',
   );
 }
