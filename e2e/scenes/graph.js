@@ -26,14 +26,28 @@ export const scenes = {
     await app.selectOption('Square root');
     await app.tapButton('Plot');
   },
-  tangent: (app) => openExample(app, 'The tangent'),
+  async tangent(app) {
+    await app.openTool('graph');
+    await app.selectOption('tan');
+  },
   async degrees(app) {
     await app.openTool('graph', { settings: { decimals: 2, angleUnit: 'deg', haptics: true } });
     await app.selectOption('sin');
     await app.tapButton('Show −360° to 360°');
   },
-  typedFunction: (app) => openExample(app, 'A rational function'),
-  threeFunctions: (app) => openExample(app, 'A function and its inverse'),
+  async typedFunction(app) {
+    await scenes.blankFunction(app);
+    await app.fillFields({ 'f(x)': '(2x+1)/(x−2)' });
+  },
+  async blankFunction(app) {
+    await app.openTool('graph');
+    await app.selectOption('Custom');
+  },
+  async threeFunctions(app) {
+    await app.openTool('graph');
+    await app.tapButton('Add function');
+    await app.tapButton('Add function');
+  },
   async rangeError(app) {
     await openExample(app, 'Inverse proportion');
     await app.fillFields({ 'x from': '20' });

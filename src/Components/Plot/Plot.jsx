@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -23,6 +23,12 @@ export function usePlotSize(height) {
   return { width: useContentWidth() - BORDER_INSET, height: height - BORDER_INSET };
 }
 
+/** The search runs at low priority, so that it never delays the curves during a drag. */
+function useRegionFeatures(findFeatures, { xMin, xMax }) {
+  const xRange = useDeferredValue(useMemo(() => ({ xMin, xMax }), [xMin, xMax]));
+  return useMemo(() => findFeatures?.(xRange), [findFeatures, xRange]);
+}
+
 /**
  * A coordinate plane in a card as wide as the screen's content. Coordinates are numbers, and each
  * `color` is a key of `colors.series` or a color token's name, such as 'accent'.
@@ -32,6 +38,7 @@ export function usePlotSize(height) {
  * - `height`: of the card, in points
  * - `curves`: `[{ evaluate, color, isDashed?, breakpoints? }]`. `evaluate` returns NaN outside its
  *   domain. Poles and jumps are detected; `breakpoints` lists more x values to break the line at.
+ *   A periodic curve can also give the `cycle` that sampleCurve describes.
  * - `points`: `[{ x, y, color, latex? }]`. A tap on a marker shows its `latex`.
  * - `asymptotes`: `[{ x, color }]` for vertical and `[{ y, color }]` for horizontal dashed lines
  * - `areas`: `[{ evaluate, from, to, color }]`, shaded to the x-axis. A bound may be infinite.
@@ -68,10 +75,7 @@ export function Plot({
     size,
     { isInteractive, resetKey },
   );
-  const features = useMemo(
-    () => findFeatures?.(region.viewport) ?? { points, asymptotes },
-    [findFeatures, region, points, asymptotes],
-  );
+  const features = useRegionFeatures(findFeatures, region.viewport) ?? { points, asymptotes };
   const { selectedPoint, handlers } = usePointSelection(camera, curves, features.points);
   const gesture = usePlotGesture(camera, isInteractive, handlers);
   const selectedLatex = selectedPoint && formatPoint(selectedPoint);

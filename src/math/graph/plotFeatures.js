@@ -2,8 +2,9 @@
 import { createNumericPoint } from '../calculus/points/points.js';
 import { compileExpression } from '../expression/compileExpression.js';
 import { createProduct, createSum } from '../expression/constructors.js';
-import { ZERO } from '../expression/nodes.js';
+import { ZERO, convertToNode, isRationalNode } from '../expression/nodes.js';
 import { catchMathError } from '../MathError.js';
+import { convertToRational } from '../numbers/rational.js';
 import { listRepetitions } from '../numerics/sampling.js';
 import { evaluateValue } from './analysis.js';
 import { collectMarkedFeatures } from './analyzeExpression.js';
@@ -120,11 +121,17 @@ export function searchPlotFeatures({ analyses, intersections }, xRange) {
   return listPlotFeatures(extendedResult, xRange);
 }
 
-/** Returns the exact `{ x, y }` of a marker, and the numbers of any other point. */
-export function getExactCoordinates({ x, y, source }) {
-  if (!source) return { x, y };
-  const { point, period, periodCount } = source;
+/** Returns the exact `{ x, y }` of a marker. */
+export function getMarkerCoordinates({ source: { point, period, periodCount } }) {
   return period
     ? { x: createSum(point.x, createProduct(BigInt(periodCount), period)), y: point.y }
     : point;
+}
+
+/** Returns the `{ x, y }` of a traced point, whose `x` is a short decimal: exact where possible. */
+export function getTraceCoordinates({ x, y, color }, analyses) {
+  const { expression } = analyses.find((analysis) => analysis.color === color);
+  const node = convertToNode(convertToRational(x));
+  const exactY = new ExpressionProbe(expression).getValue({ value: x, node })?.node;
+  return { x: node, y: exactY && isRationalNode(exactY) ? exactY : y };
 }

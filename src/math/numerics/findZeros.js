@@ -45,10 +45,10 @@ function findCandidates(evaluate, previous, sample, next) {
   return isMinimum ? findMinimumCandidates(evaluate, previous, sample, next) : [];
 }
 
-/** Returns the larger finite |f| at `distance` to either side of `x`, or 0 if neither is finite. */
+/** Returns the smaller finite |f| at `distance` to either side of `x`, or 0 if neither is finite. */
 function measureNearbyValue(evaluate, x, distance) {
   const values = [evaluate(x - distance), evaluate(x + distance)].filter(Number.isFinite);
-  return Math.max(0, ...values.map(Math.abs));
+  return values.length === 0 ? 0 : Math.min(...values.map(Math.abs));
 }
 
 /** Around the triple zero of x³ − 3x² + 3x − 1, a wide band of values is only rounding noise. */

@@ -4,12 +4,17 @@ import { narrowBoundary } from '../numerics/bisection.js';
 import { countReversals, listRepetitions } from '../numerics/sampling.js';
 import { clampValue, scaleViewport } from './viewport.js';
 
-const CELL_WIDTH = 8;
+const CELL_WIDTH = 12;
 const MAX_SPLIT_DEPTH = 4;
-const TOLERANCE = 0.1;
+const TOLERANCE = 0.15;
+/** Halving a smooth arc quarters its deviation from the chord, so such halves need no test. */
+const MAX_CONVERGED_DEVIATION = 4 * TOLERANCE;
+const MAX_PARENT_DEVIATION = 8 * MAX_CONVERGED_DEVIATION;
 /** An uneven split keeps the samples from falling in step with a periodic function. */
 const SPLIT_FRACTION = 0.46;
 const MIN_JUMP_HEIGHT = 2;
+/** If each half of an interval has this close to half of its rise, the curve is only steep. */
+const MAX_SHARE_IMBALANCE = 0.1;
 const BISECTION_STEP_COUNT = 48;
 /** How far short of a breakpoint a branch stops, as a fraction of the magnitude of x. */
 const BREAKPOINT_GAP = 1e-12;
@@ -47,18 +52,27 @@ class CurveSampler {
   }
 
   /** Appends the samples after `start`, up to and including `end`. */
-  splitInterval(start, end, depth, samples) {
-    if (depth < MAX_SPLIT_DEPTH) {
-      const middle = this.createSample(start.x + SPLIT_FRACTION * (end.x - start.x));
-      const deviation = middle.y - start.y - SPLIT_FRACTION * (end.y - start.y);
-      end.followsChord = Math.abs(deviation) <= TOLERANCE * this.yPerPoint;
-      if (!end.followsChord && ![start.y, middle.y, end.y].every(Number.isNaN)) {
-        this.splitInterval(start, middle, depth + 1, samples);
-        this.splitInterval(middle, end, depth + 1, samples);
-        return;
-      }
+  splitInterval(start, end, depth, parentDeviation, samples) {
+    const middle = this.createSample(start.x + SPLIT_FRACTION * (end.x - start.x));
+    const chordY = start.y + SPLIT_FRACTION * (end.y - start.y);
+    const deviation = Math.abs(middle.y - chordY) / this.yPerPoint;
+    if (deviation <= TOLERANCE) {
+      end.followsChord = true;
+      samples.push(end);
+      return;
     }
-    samples.push(end);
+    // The parent must agree, because one sample of a fast wave can lie near the chord by chance.
+    const isConverged =
+      deviation <= MAX_CONVERGED_DEVIATION && parentDeviation <= MAX_PARENT_DEVIATION;
+    const isUndefined = Number.isNaN(middle.y) && Number.isNaN(start.y) && Number.isNaN(end.y);
+    if (isConverged || isUndefined || depth === MAX_SPLIT_DEPTH) {
+      middle.followsChord = isConverged;
+      end.followsChord = isConverged;
+      samples.push(middle, end);
+      return;
+    }
+    this.splitInterval(start, middle, depth + 1, deviation, samples);
+    this.splitInterval(middle, end, depth + 1, deviation, samples);
   }
 
   findDomainEdge(inside, outside) {
@@ -74,19 +88,22 @@ class CurveSampler {
       if (Number.isNaN(middle.y)) {
         return [this.findDomainEdge(start, middle), this.findDomainEdge(end, middle)];
       }
-      if (Math.abs(middle.y - start.y) > Math.abs(end.y - middle.y)) end = middle;
+      const firstShare = (middle.y - start.y) / (end.y - start.y);
+      if (Math.abs(firstShare - 0.5) < MAX_SHARE_IMBALANCE) return null;
+      if (firstShare > 0.5) end = middle;
       else start = middle;
     }
     return [start, end];
   }
 
+  /** Joins two samples between which the curve may leave its domain or jump. */
   joinSamples(start, end) {
     if (Number.isNaN(start.y)) {
       if (!Number.isNaN(end.y)) this.addSegment(this.findDomainEdge(end, start), end);
     } else if (Number.isNaN(end.y)) {
       this.addSegment(start, this.findDomainEdge(start, end));
     } else {
-      const jump = end.followsChord ? null : this.findJump(start, end);
+      const jump = this.findJump(start, end);
       if (jump) this.addSegment(start, jump[0]);
       this.addSegment(jump ? jump[1] : start, end);
     }
@@ -104,14 +121,16 @@ class CurveSampler {
 
   addCell(start, end) {
     const samples = [start];
-    this.splitInterval(start, end, 0, samples);
+    this.splitInterval(start, end, 1, Infinity, samples);
     if (samples.length > DENSE_REVERSAL_COUNT && countReversals(samples) >= DENSE_REVERSAL_COUNT) {
       const values = samples.map(({ y }) => y).filter(Number.isFinite);
       this.addBand(start.x, end.x, Math.min(...values), Math.max(...values));
       return;
     }
     for (let index = 1; index < samples.length; index += 1) {
-      this.joinSamples(samples[index - 1], samples[index]);
+      const sample = samples[index];
+      if (sample.followsChord) this.addSegment(samples[index - 1], sample);
+      else this.joinSamples(samples[index - 1], sample);
     }
   }
 

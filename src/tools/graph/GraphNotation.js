@@ -55,7 +55,8 @@ export class GraphNotation {
     if (!period) return latex;
 
     const step = this.formatX(period);
-    const multiple = period.type === 'sum' ? `(${step}) k` : `${step === '1' ? '' : step} k`;
+    const needsBrackets = period.type === 'sum' || step.startsWith('-');
+    const multiple = needsBrackets ? `(${step}) k` : `${step === '1' ? '' : step} k`;
     return number === '0' ? multiple : `${latex} + ${multiple}`;
   }
 

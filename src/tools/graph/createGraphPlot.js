@@ -1,11 +1,14 @@
 import {
   createCurve,
-  getExactCoordinates,
+  getMarkerCoordinates,
+  getTraceCoordinates,
   listPlotFeatures,
   searchPlotFeatures,
 } from '../../math/graph/plotFeatures.js';
 import { fitEqualScaleViewport, fitViewport } from '../../math/plotting/fitViewport.js';
 import { formatSpeech } from '../../typesetting/formatSpeech.js';
+import { roundValue } from '../../typesetting/latex/formatValue.js';
+import { GraphNotation } from './GraphNotation.js';
 
 function describeGraph({ sections }) {
   const descriptions = sections.map(({ equation, interceptFacts }) => {
@@ -17,6 +20,17 @@ function describeGraph({ sections }) {
   return descriptions.join('. ');
 }
 
+/** A marker shows its exact coordinates, and a traced point shows decimals. */
+function formatSelectedPoint(point, { analyses, xTickUnit }, format) {
+  const axis = { isTrigonometric: xTickUnit !== 'number' };
+  if (point.source)
+    return new GraphNotation(axis, format).formatPointWithDecimals(getMarkerCoordinates(point));
+
+  const { x, y } = getTraceCoordinates(point, analyses);
+  const notation = new GraphNotation(axis, { ...format, useDecimals: true });
+  return notation.formatPoint({ x, y: roundValue(y, format.decimals).isExact ? y : point.y });
+}
+
 /** Returns the Plot props for a solved outcome that do not depend on the plot's size. */
 export function createGraphPlot({ result, answer }) {
   return {
@@ -24,7 +38,7 @@ export function createGraphPlot({ result, answer }) {
     curves: result.analyses.map(createCurve),
     xTickUnit: result.xTickUnit,
     findFeatures: (xRange) => searchPlotFeatures(result, xRange),
-    formatPoint: (point) => answer.axisNotation.formatPointWithDecimals(getExactCoordinates(point)),
+    formatPoint: (point) => formatSelectedPoint(point, result, answer.format),
   };
 }
 

@@ -117,7 +117,10 @@ function listSharedFacts(sections) {
   ]);
 }
 
-/** `answer.sections` holds the facts, notes and steps of each function, for the screen. */
+/**
+ * For the screen, `answer` also has `sections`, the facts, notes and steps of each function, and the
+ * `format` in which to label points.
+ */
 export function explainGraph({ functions, xRange }, result, format) {
   const axisNotation = new GraphNotation(
     { isTrigonometric: result.xTickUnit !== 'number' },
@@ -150,7 +153,7 @@ export function explainGraph({ functions, xRange }, result, format) {
       facts: [...listSharedFacts(sections), ...intersectionFacts],
       notes: [...new Set(sections.flatMap(({ notes }) => notes))],
       sections: sections.map((section) => addIntersections(section, intersections)),
-      axisNotation,
+      format,
     },
     explanation: {
       steps: [...sections.flatMap(({ steps }) => steps), ...intersections.map(({ step }) => step)],
