@@ -15,11 +15,13 @@ const SUBSCRIPTS = createCharacterMap(
 const LARGE_OPERATORS = { int: '∫', sum: 'Σ', lim: 'lim' };
 const SPACED_KINDS = ['binary', 'times', 'relation'];
 
-/** Returns `row` in superscript or subscript characters, or null if Unicode lacks one. */
-function convertScript(row, characterMap) {
-  const characters = [...formatRow(row).replace(/ /g, '')].map((text) => characterMap.get(text));
-  const hasFunction = row.some(({ kind }) => kind === 'function');
-  return hasFunction || characters.includes(undefined) ? null : characters.join('');
+/** Returns the `text` of `row`, and its `scriptText` unless Unicode lacks one of the characters. */
+function formatScript(row, characterMap) {
+  const text = formatRow(row);
+  const characters = [...text.replace(/ /g, '')].map((character) => characterMap.get(character));
+  const isConvertible =
+    !characters.includes(undefined) && !row.some(({ kind }) => kind === 'function');
+  return { text, scriptText: isConvertible ? characters.join('') : null };
 }
 
 /** Brackets `row` unless it is a single operand. */
@@ -45,7 +47,7 @@ function formatFraction({ numerator, denominator }, next) {
 }
 
 function formatRadical({ index, radicand }, next) {
-  const prefix = index ? ` ${convertScript(index, SUPERSCRIPTS)}` : '';
+  const prefix = index ? ` ${formatScript(index, SUPERSCRIPTS).scriptText}` : '';
   const isSingleSymbol = radicand.length === 1 && radicand[0].type === 'symbol';
   if (!isSingleSymbol) return `${prefix}√(${formatRow(radicand)})`;
   return `${prefix}√${formatRow(radicand)}${isOperand(next) ? ' ' : ''}`;
@@ -53,23 +55,23 @@ function formatRadical({ index, radicand }, next) {
 
 function formatLimits({ base, subscript = [], superscript = [] }) {
   const operator = LARGE_OPERATORS[base.name];
-  if (base.name === 'lim') return `lim as ${formatRow(subscript)} of `;
-  const lower = convertScript(subscript, SUBSCRIPTS);
-  const upper = convertScript(superscript, SUPERSCRIPTS);
-  if (lower !== null && upper !== null) return `${operator}${lower}${upper} `;
-  return `${operator} from ${formatRow(subscript)} to ${formatRow(superscript)} of `;
+  const lower = formatScript(subscript, SUBSCRIPTS);
+  const upper = formatScript(superscript, SUPERSCRIPTS);
+  if (base.name === 'lim') return `lim as ${lower.text} of `;
+  return lower.scriptText === null || upper.scriptText === null
+    ? `${operator} from ${lower.text} to ${upper.text} of `
+    : `${operator}${lower.scriptText}${upper.scriptText} `;
 }
 
 function formatScripts(node) {
-  const { base, subscript, superscript } = node;
+  const { base, subscript = [], superscript = [] } = node;
   if (base.type === 'largeOperator') return formatLimits(node);
 
-  let text = formatNode(base);
-  if (subscript) text += convertScript(subscript, SUBSCRIPTS) ?? `(${formatRow(subscript)})`;
-  if (!superscript) return text;
-  const raisedText = convertScript(superscript, SUPERSCRIPTS);
-  if (raisedText !== null) return text + raisedText;
-  return text === 'e' ? ` exp(${formatRow(superscript)})` : `${text}^${formatOperand(superscript)}`;
+  const lower = formatScript(subscript, SUBSCRIPTS);
+  const upper = formatScript(superscript, SUPERSCRIPTS);
+  const text = formatNode(base) + (lower.scriptText ?? `(${lower.text})`);
+  if (upper.scriptText !== null) return text + upper.scriptText;
+  return text === 'e' ? ` exp(${upper.text})` : `${text}^(${upper.text})`;
 }
 
 function formatMatrix({ rows, dividerIndex }) {

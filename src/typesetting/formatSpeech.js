@@ -44,8 +44,8 @@ function speakScripts(node) {
   if (base.type === 'largeOperator') return speakLimits(node);
   const text = subscript ? `${speakNode(base)} sub ${speakRow(subscript)}` : speakNode(base);
   if (!superscript) return text;
-  const powerName = POWER_NAMES[speakRow(superscript)];
-  return `${text} ${powerName ?? `to the power ${speakOperand(superscript, 'power')}`}`;
+  const exponent = speakOperand(superscript, 'power');
+  return `${text} ${POWER_NAMES[exponent] ?? `to the power ${exponent}`}`;
 }
 
 function speakBrackets({ open, body }) {

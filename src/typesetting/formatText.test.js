@@ -33,3 +33,8 @@ test.each([
 test.each(['\\unknown', '(x', '\\frac{1}'])('%s is outside the LaTeX subset', (latex) => {
   expect(() => formatPlainText(latex)).toThrow(`LaTeX "${latex}"`);
 });
+
+test.each([formatPlainText, formatSpeech])('%p formats 40 nested exponents', (formatText) => {
+  const latex = `${'y^{'.repeat(40)}y${'}'.repeat(40)}`;
+  expect(formatText(latex).match(/[yʸ]/g)).toHaveLength(41);
+});

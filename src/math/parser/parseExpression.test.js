@@ -19,6 +19,7 @@ test.each([
   ['x(x+1)', x * (x + 1)],
   ['2xsin(x)', 2 * x * sin(x)],
   ['xe^x', x * exp(x)],
+  ['x 2^x', x * 2 ** x],
   ['sin x', sin(x)],
   ['sin 2x', sin(2 * x)],
   ['sin x cos x', sin(x) * cos(x)],

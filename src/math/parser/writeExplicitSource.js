@@ -41,8 +41,9 @@ function startsImpliedFactor(cursor) {
   const type = peekType(cursor);
   if (type === 'bar') return !cursor.isInsideBars;
   const previous = cursor.tokens[cursor.index - 1];
-  // `x2` could be x² or 2x, and `2 3` could be 23 or 6.
-  if (type === 'number' && ['number', 'variable', 'constant'].includes(previous.type)) {
+  // `x2` could be x² or 2x, and `2 3` could be 23 or 6, but `x 2^x` is a product.
+  const isBareNumber = type === 'number' && cursor.tokens[cursor.index + 1]?.type !== 'caret';
+  if (isBareNumber && ['number', 'variable', 'constant'].includes(previous.type)) {
     const { text } = cursor.tokens[cursor.index];
     throw new ParseError('missingOperator', {
       text,
