@@ -33,7 +33,7 @@ export const scenes = {
   async degrees(app) {
     await app.openTool('graph', { settings: { decimals: 2, angleUnit: 'deg', haptics: true } });
     await app.selectOption('sin');
-    await app.tapButton('Show −360° to 360°');
+    await app.tapButton('Show ±360°');
   },
   async typedFunction(app) {
     await scenes.blankFunction(app);

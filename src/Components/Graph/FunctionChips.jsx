@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/Components/Controls/Chip';
 import { ChipRow } from '@/Components/Controls/ChipRow';
 import { Formula } from '@/Components/Formula/Formula';
+import { FullTurnChip } from '@/Components/Graph/FullTurnChip';
 import { useColors } from '@/hooks/useColors';
 import { useToolState } from '@/hooks/useToolContext';
 import { RADII } from '@/theme/dimensions';
@@ -50,6 +51,7 @@ export function FunctionChips({ selectedIndex, actions }) {
       {functionCount < FUNCTION_COLORS.length && (
         <Chip icon="plus" label="Add" aria-label="Add function" onPress={actions.addFunction} />
       )}
+      <FullTurnChip onPlot={actions.plotFunctions} />
     </ChipRow>
   );
 }

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/Components/Controls/AppText';
 import { Card } from '@/Components/Controls/Card';
-import { FlatPressable } from '@/Components/Controls/FlatPressable';
-import { Icon } from '@/Components/Controls/Icon';
 import { FieldMessage } from '@/Components/Fields/FieldMessage';
 import { FieldRow } from '@/Components/Fields/FieldRow';
 import { Formula } from '@/Components/Formula/Formula';
+import { PlainIconButton } from '@/Components/Graph/PlainIconButton';
 import { RangeControls } from '@/Components/Graph/RangeControls';
 import { TypePicker } from '@/Components/Graph/TypePicker';
 import { useToolState } from '@/hooks/useToolContext';
@@ -44,13 +43,11 @@ export function FunctionEditor({ index, type, fieldRows, actions }) {
       <View style={styles.formRow}>
         <GeneralForm type={type} />
         {isRemovable && (
-          <FlatPressable
-            aria-label="Remove function"
+          <PlainIconButton
+            icon="trash-2"
+            label="Remove function"
             onPress={() => actions.removeFunction(index)}
-            style={styles.removeButton}
-          >
-            <Icon name="trash-2" color="textSecondary" />
-          </FlatPressable>
+          />
         )}
       </View>
       {fieldRows.map((fields) => (
@@ -71,13 +68,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     marginVertical: -SPACING.sm,
+    marginRight: -SPACING.lg,
     paddingLeft: SPACING.xs,
   },
   prompt: { flex: 1 },
-  removeButton: {
-    width: SIZES.touchTarget,
-    height: SIZES.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 });

@@ -20,7 +20,10 @@ export function GraphView() {
   const fieldRows = listFieldRows(type, selectedIndex);
 
   return (
-    <ToolFrame fieldNames={[...fieldRows.flat(), ...RANGE_FIELDS].map(({ name }) => name)}>
+    <ToolFrame
+      fieldNames={[...fieldRows.flat(), ...RANGE_FIELDS].map(({ name }) => name)}
+      scrollResetKey={fitCount}
+    >
       <GraphPlot controlsRef={controlsRef} fitCount={fitCount} />
       <View ref={controlsRef} collapsable={false} style={styles.controls}>
         <FunctionChips selectedIndex={selectedIndex} actions={actions} />

@@ -19,7 +19,7 @@ const BISECTION_STEP_COUNT = 48;
 /** How far short of a breakpoint a branch stops, as a fraction of the magnitude of x. */
 const BREAKPOINT_GAP = 1e-12;
 /** A cell in which the curve turns this often is too dense to resolve, and is filled instead. */
-const DENSE_REVERSAL_COUNT = 5;
+const DENSE_REVERSAL_COUNT = 6;
 /** So is a periodic curve whose period is narrower than this. */
 const MIN_PERIOD_WIDTH = 5;
 const FILL_STROKE_SPACING = 2;

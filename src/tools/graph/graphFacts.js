@@ -92,12 +92,13 @@ export function listFacts(analysis, notation) {
   if (!analysis.isResolved) return listInterceptFacts(analysis, notation);
   if (analysis.domain.intervals.length === 0)
     return [{ label: 'In this x range', text: 'Outside domain' }];
+  const scope = analysis.shape === 'custom' ? ' (in the x range)' : '';
   return [
     ...listTrendFacts(analysis, notation),
     createAsymptoteFact(analysis, notation),
     ...listInterceptFacts(analysis, notation),
     ...SHAPE_FACTS[analysis.shape](analysis, notation),
-    { label: 'Domain', expr: notation.formatSet(analysis.domain, 'x', analysis.period) },
-    { label: 'Range', expr: notation.formatSet(analysis.range, 'y') },
+    { label: `Domain${scope}`, expr: notation.formatSet(analysis.domain, 'x', analysis.period) },
+    { label: `Range${scope}`, expr: notation.formatSet(analysis.range, 'y') },
   ];
 }

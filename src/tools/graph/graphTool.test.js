@@ -45,15 +45,18 @@ describe('built-in types', () => {
 });
 
 describe('typed functions', () => {
+  const DOMAIN = 'Domain (in the x range)';
+  const RANGE = 'Range (in the x range)';
+
   test.each([
-    ['x^(1/3)', { Domain: '−10 ≤ x ≤ 10', Increasing: '−10 < x < 10' }],
-    ['ln(x)', { Domain: '0 < x ≤ 10', Asymptotes: 'x = 0' }],
+    ['x^(1/3)', { [DOMAIN]: '−10 ≤ x ≤ 10', Increasing: '−10 < x < 10' }],
+    ['ln(x)', { [DOMAIN]: '0 < x ≤ 10', Asymptotes: 'x = 0' }],
     ['1/(x-2)', { Asymptotes: 'x = 2, y = 0', 'x-intercepts': 'None' }],
-    ['abs(x)/x', { Range: 'y = −1, y = 1', Asymptotes: 'None' }],
-    ['(x^2-1)/(x-1)', { Domain: '−10 ≤ x ≤ 10, x ≠ 1', Asymptotes: 'None' }],
+    ['abs(x)/x', { [RANGE]: 'y = −1, y = 1', Asymptotes: 'None' }],
+    ['(x^2-1)/(x-1)', { [DOMAIN]: '−10 ≤ x ≤ 10, x ≠ 1', Asymptotes: 'None' }],
     ['t^3-3t', { Decreasing: '−1 < t < 1', 'Local maximum': '(−1, 2)' }],
     ['x^(2/3)', { 'Local minimum': '(0, 0)' }],
-    ['x-floor(x)', { Range: '0 ≤ y < 1' }],
+    ['x-floor(x)', { [RANGE]: '0 ≤ y < 1' }],
     ['cos x - x', { 'x-intercept': '≈ (0.74, 0)' }],
     ['ln(x-20)', { 'In this x range': 'Outside domain' }],
   ])('describes %s', (expression, expected) => {

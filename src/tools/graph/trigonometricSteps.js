@@ -1,4 +1,5 @@
 import { getConstantSign } from '../../math/expression/approximateConstant.js';
+import { multiplyConstants } from '../../math/expression/constantArithmetic.js';
 import { formatEquation } from '../../typesetting/latex/formatValue.js';
 import { formatFraction } from '../../typesetting/latex/latexHelpers.js';
 import { createYInterceptStep, joinLines } from './sharedSteps.js';
@@ -15,8 +16,13 @@ function formatAngleSolution(parameters, { angles, anglePeriod, solutions, perio
   );
 }
 
-function listPeriodSteps({ type }, { anglePeriod, period, phaseShift }, notation) {
-  const periodFormula = formatFraction(notation.formatX(anglePeriod), '\\left| b \\right|');
+function listPeriodSteps({ type, parameters }, { anglePeriod, period, phaseShift }, notation) {
+  const b = notation.formatY(parameters.b);
+  const periodFormula = ['b', b]
+    .map((divisor) => formatFraction(notation.formatX(anglePeriod), `\\left| ${divisor} \\right|`))
+    .join(' = ');
+  const negatedC = notation.formatX(multiplyConstants(-1, parameters.c));
+  const shiftFormula = `\\frac{-c}{b} = ${formatFraction(negatedC, b)}`;
   const shiftText = [
     'The phase shift is negative, so the curve is moved to the left.',
     'The phase shift is 0, so the curve is not moved sideways.',
@@ -27,7 +33,7 @@ function listPeriodSteps({ type }, { anglePeriod, period, phaseShift }, notation
       text: `For the period, divide the period of the ${FUNCTION_NAMES[type]} by the size of b.`,
       expr: notation.formatXEquation(period, null, periodFormula),
     },
-    { text: shiftText, expr: notation.formatXEquation(phaseShift, null, '-\\frac{c}{b}') },
+    { text: shiftText, expr: notation.formatXEquation(phaseShift, null, shiftFormula) },
   ];
 }
 
