@@ -11,21 +11,25 @@ import {
   createQuotient,
 } from '../expression/constructors.js';
 import { ZERO } from '../expression/nodes.js';
-import { MathError, catchMathError } from '../MathError.js';
+import { computeWithinLimit } from '../expression/workLimit.js';
+import { MathError } from '../MathError.js';
 import { BigNumber } from '../mathjs.js';
 import { convertToBigNumber, createApproximation } from './approximation.js';
 
 // An exact power longer than this is too long to show, and slow to reduce to lowest terms.
 const MAX_EXACT_POWER_LENGTH = 400;
+const MAX_EXACT_WORK = 3000;
 // The 32 digits that can be shown, the 4 that an exponent of 10,000 loses, and guard digits.
 const DIGIT_COUNT = 45;
 const MAX_CANCELLED_DIGIT_COUNT = 200;
 
-/** Returns `compute(ratio^exponent)`, or undefined if an exact value would be too large. */
+/** Returns `compute(ratio^exponent)`, or null if an exact value would be too large. */
 function computeFromExactPower(ratio, exponent, compute) {
   const isTrivial = exponent <= 1 || ['0', '1', '-1'].includes(ratio.key);
-  if (!isTrivial && ratio.key.length * exponent > MAX_EXACT_POWER_LENGTH) return undefined;
-  return catchMathError(() => compute(multiplyConstants(createPower(ratio, exponent)))).value;
+  if (!isTrivial && ratio.key.length * exponent > MAX_EXACT_POWER_LENGTH) return null;
+  return computeWithinLimit(MAX_EXACT_WORK, () =>
+    compute(multiplyConstants(createPower(ratio, exponent))),
+  );
 }
 
 /** Simplifying shortens 1/(√2 − 1), but it would split (π² − 1)/(π − 1) into two fractions. */

@@ -2,11 +2,14 @@
 // floating point with an error bound.
 import { createSum } from '../expression/constructors.js';
 import { ZERO, convertToNode, getTerms } from '../expression/nodes.js';
+import { computeWithinLimit } from '../expression/workLimit.js';
 import { MathError, catchMathError } from '../MathError.js';
 import { compileEstimate } from './compileEstimate.js';
 import { reduceRatio, sumRatios } from './ratios.js';
 import { convertToApproximation, removeScale, sumScaledEstimates } from './scaledEstimates.js';
 
+const MAX_SUM_WORK = 7000;
+const MAX_TERM_WORK = 1000;
 const MAX_UNLIKE_TERM_COUNT = 8;
 const MAX_KEY_LENGTH = 600;
 const MAX_RELATIVE_ERROR = 1e-6;
@@ -78,7 +81,7 @@ function sumNumerically(source) {
 export function sumTerms(source) {
   const rationalSum = sumRatios(source.termCount, source.getRatio);
   if (rationalSum) return convertToNode(rationalSum);
-  return catchMathError(() => sumSymbolically(source)).value ?? sumNumerically(source);
+  return computeWithinLimit(MAX_SUM_WORK, () => sumSymbolically(source)) ?? sumNumerically(source);
 }
 
 /** Returns the term at `offset` as a constant node or, if that is too large, an approximation. */
@@ -88,6 +91,8 @@ export function evaluateTerm(source, offset) {
 
   const estimate = source.getEstimate(offset);
   if (!isKnown(estimate)) return getTermNode(source, offset);
-  const node = isExtreme(estimate) ? null : catchMathError(() => source.getNode(offset)).value;
+  const node = isExtreme(estimate)
+    ? null
+    : computeWithinLimit(MAX_TERM_WORK, () => source.getNode(offset));
   return node && isCompact(node) ? node : convertToApproximation(estimate);
 }
