@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
     width: LABEL_WIDTH,
     height: LABEL_HEIGHT,
     justifyContent: 'center',
-    pointerEvents: 'none',
   },
   labelText: { fontFamily: FONT_FAMILIES.mathItalic, textAlign: 'center' },
 });

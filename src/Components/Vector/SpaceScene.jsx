@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { ARROW_COLORS, getArrowPathProps, sortForDrawing } from '@/Components/Vector/arrowStyles';
@@ -53,7 +54,7 @@ export function SpaceScene({ arrows, camera, frame, size }) {
   const getArrowColor = (name) => colors.series[ARROW_COLORS[name]];
 
   return (
-    <>
+    <View aria-hidden style={styles.scene}>
       <Svg {...size}>
         <SceneSegments {...view} {...GRID_PROPS} segments={GRID_SEGMENTS} stroke={colors.border} />
         <SceneSegments {...view} {...AXIS_PROPS} segments={AXES} stroke={colors.inputBorder} />
@@ -83,6 +84,10 @@ export function SpaceScene({ arrows, camera, frame, size }) {
           offsetAngle={LABEL_OFFSET_ANGLES[name]}
         />
       ))}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  scene: { pointerEvents: 'none' },
+});

@@ -19,6 +19,7 @@ export function useOrbitCamera(frame) {
       Gesture.Pan()
         .minDistance(MIN_DRAG_DISTANCE)
         .onChange(({ changeX, changeY }) => {
+          'worklet';
           camera.set(orbitCamera(camera.get(), changeX, changeY, frame));
         }),
     [camera, frame],
