@@ -9,9 +9,9 @@ import { createNegation } from '../../math/expression/constructors.js';
 import { formatAscii } from '../../math/expression/formatAscii.js';
 import { computeWithinLimit } from '../../math/expression/workLimit.js';
 
-const MAX_POINT_WORK = 8000;
+const MAX_POINT_WORK = 14_000;
 const MAX_TANGENT_WORK = 2500;
-const MAX_INTEGRAL_WORK = 11_000;
+const MAX_INTEGRAL_WORK = 14_000;
 
 /** `value` is a constant node, a double or undefined. Returns null unless a double can hold it. */
 function convertToNumericValue(value) {

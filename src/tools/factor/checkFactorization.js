@@ -90,7 +90,11 @@ export function checkFactorization(problem, result, format) {
   return checkStudentAnswer(text, variables, ({ typedExpression, expression, hasDecimals }) => {
     const answerFormat = { ...format, useDecimals: format.useDecimals || hasDecimals };
     if (!variables.every((variable) => getDegreeBound(typedExpression, variable) <= 2)) {
-      return { verdict: 'incorrect', message: 'Not the same. Yours is not a quadratic.' };
+      return {
+        verdict: 'incorrect',
+        message:
+          'Not a factorization. The factors must be polynomials that multiply to a quadratic.',
+      };
     }
     const counterexample = findCounterexample(expression, problem, variables);
     return counterexample

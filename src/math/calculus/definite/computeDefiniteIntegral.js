@@ -32,6 +32,7 @@ const UNRELIABLE = { status: 'unreliable' };
 // Past this many pieces, only the error estimate of the quadrature guards against a pole.
 const MAX_TESTED_PIECE_COUNT = 16;
 const MAX_EXACT_WORK = 5000;
+const MAX_CONFIRMATION_WORK = 4000;
 const AGREEMENT_TOLERANCE = 1e-9;
 const ERROR_MARGIN = 10;
 
@@ -99,7 +100,9 @@ function integratePieces(problem, pieces, isExhaustive) {
   const estimate = mayDiverge ? null : integrateNumerically(problem, pieces);
   const isProved = () =>
     isExhaustive && segments.every((segment) => isSegmentProved(segment, problem.variable));
-  const exactResult = confirmExactValue(segments, estimate, isProved);
+  const exactResult = computeWithinLimit(MAX_CONFIRMATION_WORK, () =>
+    confirmExactValue(segments, estimate, isProved),
+  );
   if (exactResult) return exactResult;
 
   const isImproper = improperEnds.length > 0;

@@ -20,16 +20,18 @@ function findSteps({ name, argument }, search) {
   );
   const values = [search.lower.value, search.upper.value, ...interiorValues];
   const [min, max] = extent(values, compileExpression(argument));
-  // The samples may miss the extremes of the argument.
-  search.isExhaustive = false;
   if (!(max - min <= MAX_BREAKPOINT_COUNT)) {
     search.isTruncated = true;
     return [];
   }
   const canonicalArgument = canonicalizeExpression(argument);
-  return range(Math.floor(min) - 1, Math.ceil(max) + 1).flatMap((integer) =>
+  const pointsByLevel = range(Math.floor(min) - 2, Math.ceil(max) + 2).map((integer) =>
     solveEquation(canonicalArgument, createSum(integer, STEP_OFFSETS[name]), search),
   );
+  // If the argument reaches an outermost level, the samples missed its extremes.
+  const outermostLevels = [pointsByLevel[0], pointsByLevel[pointsByLevel.length - 1]];
+  if (outermostLevels.some((points) => points?.length !== 0)) search.isTruncated = true;
+  return pointsByLevel.flat();
 }
 
 function findZerosOfConditions(expression, search) {

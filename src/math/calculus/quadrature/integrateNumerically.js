@@ -1,9 +1,10 @@
 import { mean, pairs, sum } from 'd3-array';
 
 import { compileExpression } from '../../expression/compileExpression.js';
-import { getChildren } from '../../expression/nodes.js';
+import { containsNode, getChildren } from '../../expression/nodes.js';
 import { estimateAt } from '../../expression/estimateConstant.js';
 import { computeWithinLimit } from '../../expression/workLimit.js';
+import { isStepCall } from '../points/piecewiseFunctions.js';
 import { isInfinitePoint } from '../points/points.js';
 import { findPeakLocations } from './findPeakLocations.js';
 import { addEstimates } from './integrateAdaptively.js';
@@ -17,6 +18,8 @@ const MAX_PEAK_SEARCH_WORK = 4000;
 const MAX_TAIL_COUNT = 6;
 const ROUNDING_SAMPLE_FRACTIONS = [0.27, 0.81];
 const MAX_ROUNDING_INTERVAL_COUNT = 8;
+const FALSE_STEP_WIDTH = 1e-7;
+const TRUE_STEP_WIDTH = 1e-11;
 
 function getEvaluationCost(node) {
   return node.isConstant ? 1 : 1 + sum(getChildren(node), getEvaluationCost);
@@ -29,6 +32,16 @@ function estimateRoundingError(expression, nodeLists) {
     const getError = (fraction) => estimateAt(expression, from + (to - from) * fraction).error;
     return (to - from) * mean(ROUNDING_SAMPLE_FRACTIONS.map(getError).filter(Number.isFinite));
   });
+}
+
+/** cos x rounds to 1 within about 10⁻⁸ of 0, which gives floor(cos x) a false step there. */
+function estimateFalseStepError(expression, nodeLists) {
+  if (!containsNode(expression, isStepCall)) return 0;
+  const evaluate = compileExpression(expression);
+  const getJump = (x, side) =>
+    Math.abs(evaluate(x + side * FALSE_STEP_WIDTH) - evaluate(x + side * TRUE_STEP_WIDTH));
+  const intervals = nodeLists.flatMap((nodes) => pairs(nodes));
+  return FALSE_STEP_WIDTH * sum(intervals, ([from, to]) => getJump(from, 1) + getJump(to, -1));
 }
 
 /** Returns the u at which a tail may start: halfway to the nearest node, or past all of them. */
@@ -71,6 +84,9 @@ export function integrateNumerically({ expression, variable }, pieces) {
     integrateBetweenNodes(compileExpression(expression), nodeLists, budget),
     ...parts.flatMap(({ tails }) => tails),
   ]);
-  const error = total.error + estimateRoundingError(expression, nodeLists);
+  const error =
+    total.error +
+    estimateRoundingError(expression, nodeLists) +
+    estimateFalseStepError(expression, nodeLists);
   return Number.isFinite(total.value + error) ? { ...total, error } : null;
 }
