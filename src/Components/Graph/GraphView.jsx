@@ -7,6 +7,7 @@ import { FunctionReport } from '@/Components/Graph/FunctionReport';
 import { RANGE_FIELDS, listFieldRows } from '@/Components/Graph/graphFields';
 import { GraphPlot } from '@/Components/Graph/GraphPlot';
 import { SelectedColorContext, useFunctionList } from '@/Components/Graph/useFunctionList';
+import { useSelectOnFocus } from '@/Components/Graph/useSelectOnFocus';
 import { SolutionSection } from '@/Components/Tool/SolutionSection';
 import { ToolFrame } from '@/Components/Tool/ToolFrame';
 import { useToolInput } from '@/hooks/useToolContext';
@@ -18,6 +19,7 @@ export function GraphView() {
   const [color] = useToolInput(`functions.${selectedIndex}.color`);
   const controlsRef = useRef(null);
   const fieldRows = listFieldRows(type, selectedIndex);
+  useSelectOnFocus();
 
   return (
     <ToolFrame

@@ -6,7 +6,7 @@ import { clampValue, scaleViewport } from './viewport.js';
 
 const CELL_WIDTH = 12;
 const MAX_SPLIT_DEPTH = 4;
-const TOLERANCE = 0.15;
+const TOLERANCE = 0.2;
 /** Halving a smooth arc quarters its deviation from the chord, so such halves need no test. */
 const MAX_CONVERGED_DEVIATION = 4 * TOLERANCE;
 const MAX_PARENT_DEVIATION = 8 * MAX_CONVERGED_DEVIATION;
@@ -40,7 +40,10 @@ class CurveSampler {
 
   /** `followsChord` is set once the curve is known to be straight from the previous sample. */
   createSample(x) {
-    return { x, y: clampValue(this.evaluate(x), this.yMin, this.yMax), followsChord: false };
+    let y = this.evaluate(x);
+    if (y < this.yMin) y = this.yMin;
+    if (y > this.yMax) y = this.yMax;
+    return { x, y, followsChord: false };
   }
 
   addSegment(start, end) {
@@ -122,7 +125,10 @@ class CurveSampler {
   addCell(start, end) {
     const samples = [start];
     this.splitInterval(start, end, 1, Infinity, samples);
-    if (samples.length > DENSE_REVERSAL_COUNT && countReversals(samples) >= DENSE_REVERSAL_COUNT) {
+    if (
+      samples.length > 2 * DENSE_REVERSAL_COUNT &&
+      countReversals(samples) >= DENSE_REVERSAL_COUNT
+    ) {
       const values = samples.map(({ y }) => y).filter(Number.isFinite);
       this.addBand(start.x, end.x, Math.min(...values), Math.max(...values));
       return;
