@@ -1,5 +1,6 @@
-import { HALF, ONE, areEqual, getFactors, hasNegativeCoefficient, isIntegerNode } from './nodes.js';
 import { createNegation } from './constructors.js';
+import { HALF, ONE, areEqual, getFactors, hasNegativeCoefficient, isIntegerNode } from './nodes.js';
+import { orderTerms } from './orderTerms.js';
 import { splitFraction } from './productParts.js';
 
 const isSquareRoot = (node) => node.type === 'power' && areEqual(node.exponent, HALF);
@@ -39,7 +40,7 @@ function formatTerm(term) {
 /** Writes a canonical expression as ASCII text that parses back to it, such as `x^3/3`. */
 export function formatAscii(expression) {
   if (expression.type !== 'sum') return formatTerm(expression);
-  return expression.terms
+  return orderTerms(expression)
     .map(formatTerm)
     .reduce((sum, term) =>
       term.startsWith('-') ? `${sum} - ${term.slice(1)}` : `${sum} + ${term}`,

@@ -98,6 +98,7 @@ function applyIdentities(name, argument) {
   if (isCallTo(argument, `a${name}`)) return argument.argument;
 
   const { parity } = FUNCTIONS[name];
+  if (parity === 'even' && isCallTo(argument, 'abs')) return createCall(name, argument.argument);
   if (!parity || !getTerms(argument).every(hasNegativeCoefficient)) return null;
   const reflectedCall = createCall(name, createNegation(argument));
   return parity === 'even' ? reflectedCall : createNegation(reflectedCall);

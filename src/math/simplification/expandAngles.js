@@ -5,7 +5,8 @@ import {
   createSum,
 } from '../expression/constructors.js';
 import { expandExpression } from '../expression/expandExpression.js';
-import { areEqual, getTerms, isRationalNode } from '../expression/nodes.js';
+import { areEqual, isRationalNode } from '../expression/nodes.js';
+import { dropConstantTerms } from './monomials.js';
 import { createFamilyCall, createRatio, getFamily } from './trigonometricFunctions.js';
 
 const MAX_MULTIPLE = 8n;
@@ -29,8 +30,7 @@ function addAngles(left, right, isHyperbolic) {
 
 /** Returns the rational k for which `angle` is k · `unitAngle` plus a constant, or null. */
 export function getAngleMultiple(angle, unitAngle) {
-  const variablePart = createSum(...getTerms(angle).filter((term) => !term.isConstant));
-  const multiple = createQuotient(variablePart, unitAngle);
+  const multiple = createQuotient(dropConstantTerms(angle), dropConstantTerms(unitAngle));
   return isRationalNode(multiple) ? multiple.value : null;
 }
 

@@ -41,3 +41,8 @@ export function getRationalContent(node) {
     ZERO.value,
   );
 }
+
+export function dropConstantTerms(node) {
+  const terms = getTerms(node).filter((term) => !term.isConstant);
+  return terms.length === getTerms(node).length ? node : createSum(...terms);
+}

@@ -35,15 +35,17 @@ function isSumOfMonomials(node) {
   );
 }
 
-/** Writes −2(1 − x) as 2(x − 1). */
-function absorbSign(term) {
-  if (!hasNegativeCoefficient(term)) return term;
-  const difference = getFactors(term).find(
-    (factor) => factor.type === 'sum' && hasNegativeCoefficient(factor.terms[0]),
-  );
-  if (!difference) return term;
-  const otherFactors = term.factors.filter((factor) => factor !== difference);
-  return createProduct(-1, createNegation(difference), ...otherFactors);
+/** Writes −2(1 − x) as 2(x − 1), and 2(−x − 1) as −2(x + 1). */
+function normalizeSign(term) {
+  if (term.type !== 'product') return term;
+  const needsNegation = ({ terms }) =>
+    hasNegativeCoefficient(term)
+      ? hasNegativeCoefficient(terms[0])
+      : terms.every(hasNegativeCoefficient);
+  const sum = term.factors.find((factor) => factor.type === 'sum' && needsNegation(factor));
+  if (!sum) return term;
+  const otherFactors = term.factors.filter((factor) => factor !== sum);
+  return createProduct(-1, createNegation(sum), ...otherFactors);
 }
 
 /** Writes x²/|x| as |x|. */
@@ -96,7 +98,7 @@ function selectSimplestForm(node) {
     node.type === 'sum'
       ? applyPythagoreanIdentities(createSum(...node.terms.map(selectSimplestForm)))
       : simplifyFunctionQuotients(node);
-  const factored = absorbSign(combineFractions(termwise));
+  const factored = normalizeSign(combineFractions(termwise));
   const candidates = [distributeFactoredForm(factored), factored].map(simplifyFunctionQuotients);
   return selectSimplest(termwise, ...candidates);
 }

@@ -1,6 +1,6 @@
+import { orderTerms } from '../../math/expression/orderTerms.js';
 import { formatExponentForm, formatLatex } from '../../typesetting/latex/formatLatex.js';
 import { joinEqualities } from '../../typesetting/latex/latexHelpers.js';
-import { orderTerms } from '../../typesetting/latex/orderTerms.js';
 
 // Past this many steps, or for a result this long, a part is stated in one step.
 const MAX_DETAILED_STEP_COUNT = 50;

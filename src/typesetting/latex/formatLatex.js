@@ -12,6 +12,7 @@ import {
   isRationalNode,
   splitCoefficient,
 } from '../../math/expression/nodes.js';
+import { orderTerms } from '../../math/expression/orderTerms.js';
 import { isDivisor } from '../../math/expression/productParts.js';
 import { formatExactMagnitude } from './formatRational.js';
 import {
@@ -22,7 +23,6 @@ import {
   joinFactors,
   joinTerms,
 } from './latexHelpers.js';
-import { orderTerms } from './orderTerms.js';
 
 const MAX_RADICAL_SIGN_INDEX = 6n;
 const TRIGONOMETRIC_PATTERN = /^(sin|cos|tan|cot|sec|csc)h?$/;

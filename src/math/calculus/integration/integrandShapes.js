@@ -61,7 +61,7 @@ export function matchTrigonometricPowers(integrand, variable) {
 const SINUSOID_NAMES = ['sin', 'cos', 'sinh', 'cosh'];
 
 /** True for e^(2x), sin 3x and the like, whose second derivative is a multiple of themselves. */
-export function isSelfRepeating(node, variable) {
+export function isExponentialOrSinusoid(node, variable) {
   if (node.type === 'power') return node.base.isConstant && isLinear(node.exponent, variable);
   return (
     node.type === 'call' && SINUSOID_NAMES.includes(node.name) && isLinear(node.argument, variable)

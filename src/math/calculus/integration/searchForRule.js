@@ -1,9 +1,9 @@
 import { createSymbol } from '../../expression/nodes.js';
 import { isWorkLimitExceeded, recordWork } from '../../expression/workLimit.js';
 import { catchMathError } from '../../MathError.js';
-import { TECHNIQUES } from './techniqueOrder.js';
+import { listTechniques } from './techniqueOrder.js';
 
-const MAX_DEPTH = 20;
+const MAX_DEPTH = 30;
 const MAX_ATTEMPT_COUNT = 250;
 const MAX_NESTED_SUBSTITUTION_COUNT = 5;
 // A derived integral that is this much longer than the original one is not getting easier.
@@ -18,7 +18,7 @@ const LETTERS = {
 };
 
 function applyFirstTechnique(integrand, search) {
-  for (const applyTechnique of TECHNIQUES) {
+  for (const applyTechnique of listTechniques(integrand)) {
     const { value: rule } = catchMathError(() => {
       recordWork(integrand.key.length / KEY_LENGTH_PER_MATCHING_WORK_UNIT);
       return applyTechnique(integrand, search);

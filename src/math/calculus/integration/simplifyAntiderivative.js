@@ -18,7 +18,7 @@ import { replaceNodes } from '../../expression/transform.js';
 import { computeWithinLimit } from '../../expression/workLimit.js';
 import { combineFractions, expandAndCollect } from '../../simplification/combineFractions.js';
 import { selectSimplest } from '../../simplification/measureComplexity.js';
-import { getRationalContent } from '../../simplification/monomials.js';
+import { dropConstantTerms, getRationalContent } from '../../simplification/monomials.js';
 import { rationalizeDenominators } from '../../simplification/rationalizeDenominators.js';
 import { simplifyExpression } from '../../simplification/simplifyExpression.js';
 import { simplifyLogarithms } from './simplifyLogarithms.js';
@@ -28,11 +28,6 @@ const WORK_LIMIT = 4000;
 const isSum = (node) => node.type === 'sum' && !node.isConstant;
 const isRootOfCompound = (node) => isRoot(node) && !node.isConstant && node.base.type !== 'symbol';
 const hasBracketedSum = (node) => getTerms(node).some((term) => containsNode(term, isSum));
-
-function dropConstantTerms(node) {
-  const terms = getTerms(node).filter((term) => !term.isConstant);
-  return terms.length === getTerms(node).length ? node : createSum(...terms);
-}
 
 function simplifyBase(base) {
   return selectSimplest(base, expandAndCollect(base), simplifyExpression(base));
@@ -114,5 +109,9 @@ export function simplifyAntiderivative({ integrand, variable, antiderivative }) 
     const shortened = dropImpliedBars(simplifyLogarithms(distributed, variable), integrand);
     return collectGroups(dropConstantTerms(shortened));
   });
-  return simplified ?? antiderivative;
+  if (!simplified) return antiderivative;
+  // A result that arrives factored can be shorter than its collected terms.
+  return antiderivative.type === 'product'
+    ? selectSimplest(simplified, antiderivative)
+    : simplified;
 }

@@ -26,14 +26,11 @@ import { createMagnitude } from './createMagnitude.js';
 function splitLogarithmicTerm(term) {
   const [call, ...otherFactors] = getFactors(term).filter((factor) => !factor.isConstant);
   if (!call || otherFactors.length > 0 || !isCallTo(call, 'ln')) return null;
-  const hasMagnitude = isCallTo(call.argument, 'abs');
   const [constant] = splitConstantFactor(term);
-  return {
-    term,
-    constant,
-    hasMagnitude,
-    argument: hasMagnitude ? call.argument.argument : call.argument,
-  };
+  const [, operand] = splitConstantFactor(call.argument);
+  const hasMagnitude = isCallTo(operand, 'abs');
+  const argument = hasMagnitude ? operand.argument : call.argument;
+  return { term, constant, argument, hasMagnitude };
 }
 
 const hasFractions = (node) =>

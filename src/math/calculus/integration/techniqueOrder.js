@@ -9,6 +9,7 @@ import { applyCompleteExpansion, applyExpansion } from './techniques/expansion.j
 import { applyExponentialSubstitution } from './techniques/exponentialSubstitution.js';
 import { applyExponentLaws } from './techniques/exponentLaws.js';
 import { applyHyperbolicDefinitions } from './techniques/hyperbolicDefinitions.js';
+import { applyInverseComposition } from './techniques/inverseComposition.js';
 import { applyConstantMultiple, applySumRule } from './techniques/linearity.js';
 import { applyLogarithmicSubstitution } from './techniques/logarithmicSubstitution.js';
 import { applyLongDivision } from './techniques/longDivision.js';
@@ -20,19 +21,18 @@ import { applyParts, applyPartsToDenominator } from './techniques/parts.js';
 import { applyPowerReduction, applyTangentReduction } from './techniques/powerReduction.js';
 import { applyPowerSubstitution } from './techniques/powerSubstitution.js';
 import { applyProductToSum } from './techniques/productToSum.js';
-import {
-  applyPythagoreanSubstitution,
-  applyTrigonometricPowers,
-} from './techniques/pythagoreanSubstitution.js';
+import { applyPythagoreanSubstitution } from './techniques/pythagoreanSubstitution.js';
 import { applyQuadraticReduction } from './techniques/quadraticReduction.js';
 import { applyTrigonometricQuotients } from './techniques/quotientIdentities.js';
 import { applyRadicandFactoring } from './techniques/radicandFactoring.js';
 import { applyRationalizingSubstitution } from './techniques/rationalizingSubstitution.js';
 import { applyReverseProductRule } from './techniques/reverseProductRule.js';
 import { applySecantReduction } from './techniques/secantReduction.js';
+import { applySinusoidQuotient } from './techniques/sinusoidQuotient.js';
 import { applySubstitution } from './techniques/substitution.js';
 import { applyTable } from './techniques/table.js';
 import { applyTabularParts } from './techniques/tabularParts.js';
+import { applyTrigonometricPowers } from './techniques/trigonometricPowers.js';
 import {
   applyArcsineSubstitution,
   applyTrigonometricSubstitution,
@@ -43,9 +43,8 @@ import { applyWeierstrassSubstitution } from './techniques/weierstrassSubstituti
  * The techniques in the order that a teacher tries them. Each is `(integrand, search) => record`,
  * and returns null if it does not apply or leads to an integral that cannot be solved.
  */
-export const TECHNIQUES = [
+const TECHNIQUES = [
   applyTable,
-  applyConstantMultiple,
   applySumRule,
   applyExponentLaws,
   applyLongDivision,
@@ -73,14 +72,25 @@ export const TECHNIQUES = [
   applyGeneralPartialFractions,
   applyRationalizingSubstitution,
   applyExponentialSubstitution,
+  applyInverseComposition,
   applyCommonAngle,
+  applySinusoidQuotient,
   applyPythagoreanSubstitution,
   applyWeierstrassSubstitution,
   applyHyperbolicDefinitions,
   applyLogarithmicSubstitution,
   applyArcsineSubstitution,
-  applyPartsToDenominator,
   applyReverseProductRule,
   applyExpansion,
+  applyPartsToDenominator,
   applyFactoring,
 ];
+
+/** A constant factor always comes out first, so no other technique has to handle one. */
+export function listTechniques(integrand) {
+  const hasConstantFactor =
+    integrand.type === 'product' &&
+    !integrand.isConstant &&
+    integrand.factors.some((factor) => factor.isConstant);
+  return hasConstantFactor ? [applyConstantMultiple] : TECHNIQUES;
+}

@@ -24,11 +24,23 @@ function isEvident(rule) {
   return isTransparent ? isEvident(rule.children[0]) : isImmediate(rule);
 }
 
+function listVariableNames({ variable, children }) {
+  return [variable.name, ...children.flatMap(listVariableNames)];
+}
+
+/** Avoids the letters of the substitutions around the integral, and of those that find v. */
+function selectPartLetters(dvRule, usedLetters) {
+  const takenLetters = isEvident(dvRule)
+    ? usedLetters
+    : [...usedLetters, ...listVariableNames(dvRule)];
+  return PART_LETTERS.find((pair) => !pair.some((letter) => takenLetters.includes(letter)));
+}
+
 /** Names u and dv, finds du and v, and applies the formula. */
 function explainRound(round, context, { variable, text, isFormulaShown }) {
   const { writer, usedLetters, explainPart } = context;
   const { dvRule, integrand, boundaryTerm, remainder } = round;
-  const [u, v] = PART_LETTERS.find((pair) => !pair.some((letter) => usedLetters.includes(letter)));
+  const [u, v] = selectPartLetters(dvRule, usedLetters);
   const choiceLines = [
     ...(isFormulaShown ? [`\\int ${u} \\, d${v} = ${u}${v} - \\int ${v} \\, d${u}`] : []),
     joinFormulas(
@@ -66,7 +78,7 @@ export function explainParts(rule, context) {
   explainRound(rule, context, { variable: rule.variable, text, isFormulaShown });
   explainPart(rule.children[0]);
   writer.addStep(
-    'Put this result into the integration by parts.',
+    'Put this result back into the parts formula.',
     formatSolvedIntegral(rule, writer),
   );
 }
@@ -80,13 +92,14 @@ export function explainCyclicParts(rule, context) {
   const letter = variable.name === 'I' ? 'J' : 'I';
   const formatMultiple = (constant) => `${writer.formatCoefficient(constant)} ${letter}`.trim();
   writer.addStep(
-    `The integral has come back. Call it ${letter}, and combine the two equations.`,
+    'The integral has come back. Name it, and combine the two equations.',
+    `${letter} = ${formatIntegral(rule, writer)}`,
     `${letter} = ${joinTerms([writer.formatNode(boundaryTerms), formatMultiple(multiple)])}`,
   );
   writer.addStep(
-    `Solve for ${letter}.`,
+    'Solve for the integral.',
     `${formatMultiple(divisor)} = ${writer.formatNode(boundaryTerms)}`,
-    `${letter} = ${formatSolvedIntegral(rule, writer)}`,
+    `${letter} = ${writer.formatNode(rule.antiderivative)}`,
   );
 }
 

@@ -14,11 +14,14 @@ const REASON_TEXTS = {
   factoring: 'Factor and simplify.',
   halfAngle: 'Use a double-angle identity to lower the degree.',
   hyperbolicDefinitions: 'Write the hyperbolic functions as exponentials.',
+  inverseComposition: 'Use a right triangle to remove the inverse function.',
   longDivision:
     'The degree of the numerator is not below that of the denominator, so use long division.',
   productToSum: 'Use a product-to-sum identity.',
   pythagoreanIdentity: 'Use a Pythagorean identity.',
   quotientIdentities: 'Use the quotient and reciprocal identities.',
+  sinusoidQuotient:
+    'In sines and cosines, write the numerator as a multiple of the denominator plus a multiple of its derivative.',
   splitFraction: 'Split the fraction, with one part for each term of the numerator.',
 };
 

@@ -64,10 +64,8 @@ function listPowerRuleSides({ base, exponent }, constant, { writer, variable }) 
 export function explainBasicTerm(rule, context) {
   const { constant = ONE } = rule;
   const tableRule = rule.children[0] ?? rule;
-  const sides = [];
-  if (tableRule.name === 'power') {
-    sides.push(...listPowerRuleSides(tableRule.expression, constant, context));
-  }
+  const sides =
+    tableRule.name === 'power' ? listPowerRuleSides(tableRule.expression, constant, context) : [];
   const hasConstant = tableRule !== rule && tableRule.name !== 'variable';
   const text = describeTableRule(tableRule) + (hasConstant ? ' Keep the constant factor.' : '');
   context.writer.addStep(text, formatResult(rule, context, ...sides));

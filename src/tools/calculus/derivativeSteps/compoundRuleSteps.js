@@ -1,11 +1,13 @@
 // Each function takes a rule record, its context, and `explainRule` for the rule's children.
+import { createProduct } from '../../../math/expression/constructors.js';
 import { createNumber, createSymbol } from '../../../math/expression/nodes.js';
+import { expandAndCollect } from '../../../math/simplification/combineFractions.js';
 import {
   formatFraction,
   joinEqualities,
   joinTerms,
 } from '../../../typesetting/latex/latexHelpers.js';
-import { joinFormulas, orderTermRules } from '../createStepWriter.js';
+import { bracketOperand, joinFormulas, orderTermRules } from '../createStepWriter.js';
 import { isBasicRule } from './basicRuleSteps.js';
 import {
   formatConclusion,
@@ -14,6 +16,11 @@ import {
   formatSubject,
   getPartLetters,
 } from './derivativeNotation.js';
+
+const MAX_MULTIPLIED_TERM_COUNT = 4;
+
+const isShortBasicRule = (rule) =>
+  isBasicRule(rule) && rule.children.length <= MAX_MULTIPLIED_TERM_COUNT;
 
 /** Returns the context of a child rule. A child with a `letter` is a named part, such as u. */
 function createChildContext(context, letter) {
@@ -76,23 +83,36 @@ export function explainProductRule(rule, context, explainRule) {
   writer.addStep('Put the parts into the product rule.', formatConclusion(rule, context, sum));
 }
 
+/** Lists the quotient rule with its parts put in, and then with its two products multiplied out. */
+function listQuotientSides({ children: [top, bottom] }, writer) {
+  const pairs = [
+    [top.derivative, bottom.expression],
+    [top.expression, bottom.derivative],
+  ];
+  const numerators = [pairs.map((pair) => writer.formatProduct(...pair)).join(' - ')];
+  if ([top, bottom].every(isShortBasicRule)) {
+    const [minuend, subtrahend] = pairs.map((pair) => expandAndCollect(createProduct(...pair)));
+    numerators.push(
+      `${writer.formatNode(minuend)} - ${bracketOperand(subtrahend, writer.formatNode(subtrahend))}`,
+    );
+  }
+  const denominator = writer.formatPower(bottom.expression, createNumber(2));
+  return numerators.map((numerator) => formatFraction(numerator, denominator));
+}
+
 export function explainQuotientRule(rule, context, explainRule) {
-  const { writer } = context;
-  const [top, bottom] = rule.children;
+  const { writer, variable, label, isOutermost, isSimplifiedNext } = context;
   explainParts(rule, context, explainRule, {
     text: 'Use the quotient rule.',
-    createFormula: (u, v) => `(\\frac{${u}}{${v}})' = \\frac{${u}'${v} - ${u}${v}'}{${v}^{2}}`,
+    createFormula: (u, v) =>
+      `${formatOperator(formatFraction(u, v), variable)} = \\frac{${u}'${v} - ${u}${v}'}{${v}^{2}}`,
   });
-  const subtracted = writer.formatProduct(top.expression, bottom.derivative);
-  const fraction = formatFraction(
-    `${writer.formatProduct(top.derivative, bottom.expression)} - ${subtracted}`,
-    writer.formatPower(bottom.expression, createNumber(2)),
-  );
+  const sides = listQuotientSides(rule, writer);
   // A half-collected numerator is harder to follow than the simplified one of the next step.
   const conclusion =
-    context.isSimplifiedNext && context.label && context.isOutermost
-      ? `${context.label} = ${fraction}`
-      : formatConclusion(rule, context, fraction);
+    label && isOutermost && isSimplifiedNext
+      ? joinEqualities(label, ...sides)
+      : formatConclusion(rule, context, ...sides);
   writer.addStep('Put the parts into the quotient rule.', conclusion);
 }
 

@@ -6,12 +6,19 @@ import {
   createQuotient,
   createSum,
 } from '../../../expression/constructors.js';
-import { HALF, ZERO, areEqual, collectNodes, isCallTo } from '../../../expression/nodes.js';
+import {
+  HALF,
+  ZERO,
+  areEqual,
+  collectNodes,
+  getFactors,
+  isCallTo,
+} from '../../../expression/nodes.js';
+import { isDivisor } from '../../../expression/productParts.js';
 import { substituteExpression } from '../../../expression/transform.js';
 import { catchMathError } from '../../../MathError.js';
 import { getCoefficientsOfDegree } from '../../../polynomial/getCoefficients.js';
 import { combineFractions } from '../../../simplification/combineFractions.js';
-import { selectSimplest } from '../../../simplification/measureComplexity.js';
 import { multiplyTerms } from '../../../simplification/monomials.js';
 import { simplifyExpression } from '../../../simplification/simplifyExpression.js';
 import { isLinear } from '../integrandShapes.js';
@@ -44,11 +51,9 @@ function joinPieces(pieces, { magnitude, variable, intercept, slope }) {
   const isSymmetric = areEqual(reflected.mean, ZERO) || areEqual(reflected.deviation, ZERO);
   const { mean, deviation } = isSymmetric ? reflected : splitAroundMean(pieces);
   const sign = createQuotient(magnitude.argument, magnitude);
-  const signedDeviation = selectSimplest(
-    combineFractions(createQuotient(deviation, sign)),
-    createProduct(deviation, sign),
-  );
-  return createSum(mean, signedDeviation);
+  // The sign is also |g|/g. A form in which the denominator cancels is defined at the zero of g.
+  const forms = [createProduct(deviation, sign), combineFractions(createQuotient(deviation, sign))];
+  return createSum(mean, forms.find((form) => !getFactors(form).some(isDivisor)) ?? forms[0]);
 }
 
 /**

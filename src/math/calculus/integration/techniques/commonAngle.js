@@ -1,6 +1,7 @@
-import { createProduct } from '../../../expression/constructors.js';
-import { areEqual, collectNodes, getTerms } from '../../../expression/nodes.js';
+import { areEqual, collectNodes, convertToNode, getFactors } from '../../../expression/nodes.js';
+import { isDivisor } from '../../../expression/productParts.js';
 import { expandAngle, getAngleMultiple } from '../../../simplification/expandAngles.js';
+import { dropConstantTerms, multiplyTerms } from '../../../simplification/monomials.js';
 import { isTrigonometricCall } from '../../../simplification/trigonometricFunctions.js';
 import { isLinear } from '../integrandShapes.js';
 import { integrateByIdentities } from '../ruleRecords.js';
@@ -12,11 +13,15 @@ export function applyCommonAngle(integrand, search) {
   );
   if (calls.every(({ argument }) => areEqual(argument, calls[0].argument))) return null;
 
-  const [referenceAngle] = getTerms(calls[0].argument);
+  // A denominator such as sin(x − 1) keeps its angle, so that it stays a single term.
+  const divisor = getFactors(integrand)
+    .filter(isDivisor)
+    .find(({ base }) => calls.some((call) => areEqual(call, base)));
+  const referenceAngle = divisor?.base.argument ?? dropConstantTerms(calls[0].argument);
   const multiples = calls.map(({ argument }) => getAngleMultiple(argument, referenceAngle));
   if (multiples.includes(null)) return null;
   const unit = multiples.reduce((divisor, multiple) => divisor.gcd(multiple));
-  const unitAngle = createProduct(unit, referenceAngle);
+  const unitAngle = multiplyTerms(referenceAngle, convertToNode(unit));
 
   const identities = calls
     .filter(({ argument }) => !areEqual(argument, unitAngle))

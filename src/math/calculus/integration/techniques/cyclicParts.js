@@ -7,14 +7,15 @@ import {
 import { ONE, areEqual, getFactors } from '../../../expression/nodes.js';
 import { splitConstantFactor } from '../../../expression/productParts.js';
 import { combineFractions } from '../../../simplification/combineFractions.js';
-import { isSelfRepeating } from '../integrandShapes.js';
+import { isExponentialOrSinusoid } from '../integrandShapes.js';
 import { splitByParts } from './parts.js';
 
 /** Integrates eᵃˣ sin bx and the like by parts twice, and solves for the integral that returns. */
 export function applyCyclicParts(integrand, search) {
   const factors = getFactors(integrand);
   const isMatch =
-    factors.length === 2 && factors.every((factor) => isSelfRepeating(factor, search.variable));
+    factors.length === 2 &&
+    factors.every((factor) => isExponentialOrSinusoid(factor, search.variable));
   const sinusoid = isMatch && factors.find(({ type }) => type === 'call');
   const first = sinusoid && splitByParts(integrand, search, sinusoid);
   if (!first) return null;

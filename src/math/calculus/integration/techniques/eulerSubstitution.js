@@ -10,7 +10,7 @@ import {
   createSquareRoot,
   createSum,
 } from '../../../expression/constructors.js';
-import { ZERO, areEqual, getFactors } from '../../../expression/nodes.js';
+import { ZERO, areEqual, containsNode, getFactors, getTerms } from '../../../expression/nodes.js';
 import { isDivisor } from '../../../expression/productParts.js';
 import { substituteExpression } from '../../../expression/transform.js';
 import { getCoefficientsOfDegree } from '../../../polynomial/getCoefficients.js';
@@ -50,22 +50,26 @@ function createThirdSubstitution([c, b, a], root, { variable, newVariable }) {
 }
 
 /**
- * Removes the root of a quadratic where the integrand also has a linear denominator that is not
- * centred on the quadratic. A trigonometric substitution gives a far longer answer there.
+ * Removes the root of a quadratic Q where a denominator is x + √Q, or is linear and not centred on
+ * Q. A trigonometric substitution gives a far longer answer there.
  */
 export function applyEulerSubstitution(integrand, search) {
   const { variable } = search;
   const radicand = findQuadraticRadicand(integrand, variable);
   const coefficients = radicand && getCoefficientsOfDegree(radicand, variable, 2);
   if (!coefficients) return null;
+  const root = createSquareRoot(radicand);
   const [, b, a] = coefficients;
   const center = divideConstants(b, createProduct(-2, a));
   const isOffCenter = ({ base }) =>
     isLinear(base, variable) && !areEqual(substituteExpression(base, variable, center), ZERO);
-  if (!getFactors(integrand).filter(isDivisor).some(isOffCenter)) return null;
+  const addsVariableToRoot = ({ base }) =>
+    containsNode(base, (node) => areEqual(node, root)) &&
+    getTerms(base).some((term) => isLinear(term, variable));
+  const divisors = getFactors(integrand).filter(isDivisor);
+  if (!divisors.some(isOffCenter) && !divisors.some(addsVariableToRoot)) return null;
 
   const newVariable = search.createVariable();
-  const root = createSquareRoot(radicand);
   const createSubstitution =
     getConstantSign(a) > 0 ? createFirstSubstitution : createThirdSubstitution;
   const substitution = createSubstitution(coefficients, root, { variable, newVariable });

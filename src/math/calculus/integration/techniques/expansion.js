@@ -1,4 +1,4 @@
-import { expandExpression } from '../../../expression/expandExpression.js';
+import { distributeProducts, expandExpression } from '../../../expression/expandExpression.js';
 import {
   containsNode,
   getBase,
@@ -19,11 +19,7 @@ const MAX_RADICAL_EXPONENT = 3;
 const hasSumAsBase = (factor) => getBase(factor).type === 'sum';
 const isExpandable = (factor) => hasSumAsBase(factor) && isPositiveIntegerNode(getExponent(factor));
 
-/** Multiplies out the integrand. Over a denominator, this splits the fraction. */
-export function applyExpansion(integrand, search) {
-  const factors = getFactors(integrand);
-  if (integrand.type === 'sum' || !factors.some(isExpandable)) return null;
-  const expanded = expandExpression(integrand);
+function integrateExpanded(integrand, search, expanded) {
   if (getTerms(expanded).length > MAX_TERM_COUNT) return null;
 
   const collected = applyPythagoreanIdentities(expanded);
@@ -33,15 +29,27 @@ export function applyExpansion(integrand, search) {
       intermediate: expanded,
     });
   }
-  const reason = factors.some(isDivisor) ? 'splitFraction' : 'expansion';
+  const reason = getFactors(integrand).some(isDivisor) ? 'splitFraction' : 'expansion';
   return integrateRewritten(search, expanded, { reason });
 }
 
 /** Multiplies out the integrand if that leaves no sum in a denominator or under a root. */
 export function applyCompleteExpansion(integrand, search) {
   const sumPowers = getFactors(integrand).filter(hasSumAsBase);
-  if (!sumPowers.every(isExpandable)) return null;
+  if (sumPowers.length === 0 || !sumPowers.every(isExpandable)) return null;
   const isHighRadicalPower = (factor) =>
     getExponent(factor).value.gt(MAX_RADICAL_EXPONENT) && containsNode(factor, isRoot);
-  return sumPowers.some(isHighRadicalPower) ? null : applyExpansion(integrand, search);
+  if (sumPowers.some(isHighRadicalPower)) return null;
+  return integrateExpanded(integrand, search, expandExpression(integrand));
+}
+
+/** Multiplies out any integrand: first its brackets, so that powers can cancel, and then powers. */
+export function applyExpansion(integrand, search) {
+  if (!getFactors(integrand).some(isExpandable)) return null;
+  const distributed = distributeProducts(integrand);
+  return integrateExpanded(
+    integrand,
+    search,
+    distributed === integrand ? expandExpression(integrand) : distributed,
+  );
 }

@@ -1,14 +1,14 @@
 import { createPower, createProduct } from '../../../expression/constructors.js';
 import { ZERO, getFactors, isExponential } from '../../../expression/nodes.js';
 import { getCoefficients } from '../../../polynomial/getCoefficients.js';
-import { isSelfRepeating } from '../integrandShapes.js';
+import { isExponentialOrSinusoid } from '../integrandShapes.js';
 import { integrateRewritten } from '../ruleRecords.js';
 
 /** Joins exponentials with different bases: 2^x · 3^(2x) is 18^x. */
 export function applyExponentLaws(integrand, search) {
   const { variable } = search;
   const isLinearExponential = (factor) =>
-    isExponential(factor) && isSelfRepeating(factor, variable);
+    isExponential(factor) && isExponentialOrSinusoid(factor, variable);
   const factors = getFactors(integrand);
   const exponentials = factors.filter(isLinearExponential);
   if (exponentials.length < 2) return null;

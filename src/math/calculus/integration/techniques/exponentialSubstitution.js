@@ -14,13 +14,14 @@ import {
   isRationalNode,
 } from '../../../expression/nodes.js';
 import { differentiateExpression } from '../../differentiation/findDerivative.js';
-import { isFunctionOf, isSelfRepeating } from '../integrandShapes.js';
+import { isExponentialOrSinusoid, isFunctionOf } from '../integrandShapes.js';
 import { integrateByInverse } from '../substitution/integrateByInverse.js';
 
 /** Substitutes u = e^(kx), where every exponential in the integrand is an integer power of it. */
 export function applyExponentialSubstitution(integrand, search) {
   const { variable } = search;
-  const isLinearExponential = (node) => isExponential(node) && isSelfRepeating(node, variable);
+  const isLinearExponential = (node) =>
+    isExponential(node) && isExponentialOrSinusoid(node, variable);
   if (!isFunctionOf(integrand, isLinearExponential)) return null;
 
   const exponentials = collectNodes(integrand, isLinearExponential);

@@ -1,10 +1,8 @@
 import { createSum } from '../../../expression/constructors.js';
-import { getFactors } from '../../../expression/nodes.js';
 import { splitConstantFactor } from '../../../expression/productParts.js';
 import { multiplyTerms } from '../../../simplification/monomials.js';
 
 export function applyConstantMultiple(integrand, search) {
-  if (!getFactors(integrand).some((factor) => factor.isConstant)) return null;
   const [constant, rest] = splitConstantFactor(integrand);
   const child = search.integrate(rest);
   if (!child) return null;

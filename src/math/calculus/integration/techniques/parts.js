@@ -1,6 +1,8 @@
 import { createProduct, createQuotient } from '../../../expression/constructors.js';
+import { distributeProducts } from '../../../expression/expandExpression.js';
 import { FUNCTIONS } from '../../../expression/functionTable.js';
 import {
+  containsNode,
   getBase,
   getExponent,
   getFactors,
@@ -13,11 +15,11 @@ import { simplifyExpression } from '../../../simplification/simplifyExpression.j
 import { isTrigonometricCall } from '../../../simplification/trigonometricFunctions.js';
 import { differentiateExpression } from '../../differentiation/findDerivative.js';
 import {
+  isExponentialOrSinusoid,
   isFunctionOf,
   isLinear,
   isPolynomial,
   isRationalFunction,
-  isSelfRepeating,
 } from '../integrandShapes.js';
 import { appendSimplification, findFirstRule, integrateRemainder } from '../ruleRecords.js';
 
@@ -28,6 +30,13 @@ const isInverseFunction = (node) =>
 
 const isInversePower = (factor) =>
   isInverseFunction(getBase(factor)) && isPositiveIntegerNode(getExponent(factor));
+
+function createRemainder(v, du) {
+  const product = createProduct(-1, v, du);
+  // A common denominator would mix an inverse function in v with its algebraic terms.
+  const isMixed = v.type === 'sum' && containsNode(v, isInverseFunction);
+  return isMixed ? distributeProducts(product) : selectSimplest(product, combineFractions(product));
+}
 
 /**
  * Returns the parts of ∫ u dv = uv − ∫ v du for the factor `u` of `integrand`, or null if dv has no
@@ -40,13 +49,12 @@ export function splitByParts(integrand, search, u) {
   const dvRule = foundRule.name === 'table' ? foundRule : appendSimplification(foundRule);
   const v = dvRule.antiderivative;
   const simplifiedDu = simplifyExpression(du);
-  const product = createProduct(-1, v, simplifiedDu);
   return {
     u,
     du: simplifiedDu,
     dvRule,
     boundaryTerm: createProduct(u, v),
-    remainder: selectSimplest(product, combineFractions(product)),
+    remainder: createRemainder(v, simplifiedDu),
   };
 }
 
@@ -57,7 +65,7 @@ function listChoices(integrand, variable) {
   if (inversePowers.length > 0) return inversePowers;
 
   const isElementary = (node) =>
-    isSelfRepeating(node, variable) ||
+    isExponentialOrSinusoid(node, variable) ||
     (isTrigonometricCall(node) && isLinear(node.argument, variable));
   const polynomials = factors.filter((factor) => isPolynomial(factor, variable));
   const otherFactors = factors.filter((factor) => !polynomials.includes(factor));

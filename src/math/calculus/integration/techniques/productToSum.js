@@ -19,7 +19,7 @@ import {
   getRole,
   isTrigonometricCall,
 } from '../../../simplification/trigonometricFunctions.js';
-import { isPolynomial, isSelfRepeating } from '../integrandShapes.js';
+import { isExponentialOrSinusoid, isPolynomial } from '../integrandShapes.js';
 import { integrateRewritten } from '../ruleRecords.js';
 
 /** Returns 2 · first · second as a sum. In canonical order, a sine comes before a cosine. */
@@ -40,10 +40,12 @@ export function applyProductToSum(integrand, search) {
   const { variable } = search;
   const isSinusoidPower = (factor) =>
     isTrigonometricCall(getBase(factor)) &&
-    isSelfRepeating(getBase(factor), variable) &&
+    isExponentialOrSinusoid(getBase(factor), variable) &&
     isPositiveIntegerNode(getExponent(factor));
   const isCompatible = (factor) =>
-    isSinusoidPower(factor) || isPolynomial(factor, variable) || isSelfRepeating(factor, variable);
+    isSinusoidPower(factor) ||
+    isPolynomial(factor, variable) ||
+    isExponentialOrSinusoid(factor, variable);
   const factors = getFactors(integrand);
   const powers = factors.filter(isSinusoidPower);
   if (powers.length === 0 || !factors.every(isCompatible)) return null;

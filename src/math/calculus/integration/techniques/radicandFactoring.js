@@ -16,7 +16,7 @@ import {
   isRoot,
 } from '../../../expression/nodes.js';
 import { combineFractions } from '../../../simplification/combineFractions.js';
-import { integrateRewritten } from '../ruleRecords.js';
+import { findFirstRule, integrateRewritten } from '../ruleRecords.js';
 
 /** Writes a + b + c as (2a + b)²/(4a) if b² = 4ac. */
 function factorSquareTrinomial(factor) {
@@ -32,12 +32,12 @@ function factorSquareTrinomial(factor) {
   return factor;
 }
 
-/** Takes the even part of each power out of a square root: √(x³(x + 1)) is |x|√(x(x + 1)). */
-function extractSquares(factor) {
-  if (!isRoot(factor) || factor.isConstant || factor.exponent.value.d !== 2n) return factor;
-  const radicand = createProduct(
-    ...getFactors(combineFractions(factor.base)).map(factorSquareTrinomial),
-  );
+/**
+ * Takes the even part of each power out of a square root: √(x³(x + 1)) is |x|√(x(x + 1)). Returns
+ * the `extracted` form and the factored `radicand`, or null if no square divides the radicand.
+ */
+function extractSquares({ base, exponent }) {
+  const radicand = createProduct(...getFactors(combineFractions(base)).map(factorSquareTrinomial));
   const squareRoot = createProduct(
     ...getFactors(radicand)
       .filter((part) => !part.isConstant && isIntegerNode(getExponent(part)))
@@ -45,18 +45,24 @@ function extractSquares(factor) {
         createPower(getBase(part), Math.trunc(getIntegerValue(getExponent(part)) / 2)),
       ),
   );
-  if (squareRoot.isConstant) return factor;
-  return createProduct(
-    createPower(createAbsoluteValue(squareRoot), factor.exponent.value.mul(2)),
-    createPower(createProduct(radicand, createPower(squareRoot, -2)), factor.exponent),
+  if (squareRoot.isConstant) return null;
+  const extracted = createProduct(
+    createPower(createAbsoluteValue(squareRoot), exponent.value.mul(2)),
+    createPower(createProduct(radicand, createPower(squareRoot, -2)), exponent),
   );
+  return { radicand, extracted };
 }
 
 /** Simplifies roots such as √(x⁴ + x²), and the perfect squares of arc length problems. */
 export function applyRadicandFactoring(integrand, search) {
-  const factors = getFactors(integrand);
-  if (!factors.some(isRoot)) return null;
-  return integrateRewritten(search, createProduct(...factors.map(extractSquares)), {
-    reason: 'factoredRadicand',
+  const roots = getFactors(integrand).filter(
+    (factor) => isRoot(factor) && !factor.isConstant && factor.exponent.value.d === 2n,
+  );
+  return findFirstRule(roots, (root) => {
+    const { radicand, extracted } = extractSquares(root) ?? {};
+    if (!extracted) return null;
+    const rewritten = createProduct(createQuotient(integrand, root), extracted);
+    const identities = areEqual(root.base, radicand) ? [] : [[root.base, radicand]];
+    return integrateRewritten(search, rewritten, { reason: 'factoredRadicand', identities });
   });
 }

@@ -1,11 +1,5 @@
 // Substitutes u = g(x) where g′(x) is a factor of the integrand.
 import {
-  createNegation,
-  createPower,
-  createProduct,
-  createQuotient,
-} from '../../../expression/constructors.js';
-import {
   ZERO,
   areEqual,
   collectNodes,
@@ -13,10 +7,7 @@ import {
   containsVariable,
   getBase,
   getChildren,
-  getExponent,
   getFactors,
-  getTerms,
-  hasNegativeCoefficient,
   isCallTo,
   isExponential,
   isRoot,
@@ -24,14 +15,11 @@ import {
 import { partitionFactors, splitConstantFactor } from '../../../expression/productParts.js';
 import { getDegreeBound } from '../../../polynomial/getCoefficients.js';
 import { combineFractions } from '../../../simplification/combineFractions.js';
-import { findCommonFactor } from '../../../simplification/findCommonFactor.js';
 import { measureComplexity } from '../../../simplification/measureComplexity.js';
-import { divideTerms } from '../../../simplification/monomials.js';
-import { isTrigonometricCall } from '../../../simplification/trigonometricFunctions.js';
-import { applyQuotientIdentities } from '../../../simplification/trigonometricIdentities.js';
 import { differentiateExpression } from '../../differentiation/findDerivative.js';
 import { isPolynomial } from '../integrandShapes.js';
 import { findFirstRule, integrateSubstituted } from '../ruleRecords.js';
+import { cancelDerivative } from '../substitution/cancelDerivative.js';
 import { replaceKernel, solveForKernel } from '../substitution/kernels.js';
 
 const MAX_CANDIDATE_COUNT = 12;
@@ -57,34 +45,6 @@ function listDefinitions(integrand) {
   );
 }
 
-/** Pulls the common factor out of a sum, and makes the first term of the rest positive. */
-function normalizeSum(factor) {
-  if (factor.type !== 'sum') return factor;
-  const commonFactor = findCommonFactor(factor);
-  const cofactor = divideTerms(factor, commonFactor);
-  if (!hasNegativeCoefficient(getTerms(cofactor)[0])) return [commonFactor, cofactor];
-  return [createNegation(commonFactor), createNegation(cofactor)];
-}
-
-const isSamePowerKind = (left, right) =>
-  areEqual(getBase(left), getBase(right)) &&
-  hasNegativeCoefficient(getExponent(left)) === hasNegativeCoefficient(getExponent(right));
-
-/** Returns `integrand` / `derivative`, or null if the integrand lacks a factor of `derivative`. */
-function cancelDerivative(integrand, definition, derivative) {
-  const listFactors = (node) =>
-    getFactors(node)
-      .flatMap((factor) => (areEqual(factor, definition) ? factor : normalizeSum(factor)))
-      .flatMap(getFactors);
-  if (derivative.isConstant) return createQuotient(integrand, derivative);
-  const factors = listFactors(integrand);
-  const divisors = listFactors(derivative);
-  const isPresent = (divisor) =>
-    divisor.isConstant || factors.some((factor) => isSamePowerKind(factor, divisor));
-  if (!divisors.every(isPresent)) return null;
-  return createProduct(...factors, ...divisors.map((divisor) => createPower(divisor, -1)));
-}
-
 /** True if multiplying out `node` leaves only powers of `variable`. */
 function isSumOfPowers(node, variable) {
   return getFactors(node).every(
@@ -97,10 +57,13 @@ function isSumOfPowers(node, variable) {
 /** u = ax + b always applies, so it is used only where it makes the integrand simpler. */
 function isUsefulLinearSubstitution({ definition, newVariable, transformed, solution }) {
   if (!solution) {
-    return (
-      definition.type === 'sum' ||
-      !containsNode(transformed, (node) => node.type === 'sum' && !node.isConstant)
-    );
+    if (isSumOfPowers(transformed, newVariable)) return true;
+    // Later techniques take a multiple kx, or the root of ax + b, in a single substitution.
+    const isLeftToLaterTechnique = (node) =>
+      definition.type === 'sum'
+        ? isRoot(node) && areEqual(node.base, newVariable)
+        : node.type === 'sum' && !node.isConstant;
+    return !containsNode(transformed, isLeftToLaterTechnique);
   }
   if (definition.type !== 'sum' || !isSumOfPowers(transformed, newVariable)) return false;
   const [power, polynomial] = partitionFactors(transformed, (factor) =>
@@ -121,12 +84,7 @@ function differentiateDefinition(definition, variable) {
 function createCandidate(integrand, definition, { variable, newVariable }) {
   const derivative = differentiateDefinition(definition, variable);
   if (!derivative || areEqual(derivative, ZERO)) return null;
-  // The derivative of ln(cos x) is a quotient, which an integrand writes as tan x.
-  const isTrigonometricQuotient =
-    isCallTo(definition, 'ln') && containsNode(definition, isTrigonometricCall);
-  const quotient = isTrigonometricQuotient
-    ? applyQuotientIdentities(createQuotient(integrand, derivative))
-    : cancelDerivative(integrand, definition, derivative);
+  const quotient = cancelDerivative(integrand, definition, derivative);
   if (!quotient) return null;
 
   const replaced = replaceKernel(quotient, definition, newVariable);

@@ -19,7 +19,6 @@ import {
   getBase,
   getExponent,
   getFactors,
-  getTerms,
   isRationalNode,
 } from '../../../expression/nodes.js';
 import { getCoefficientsOfDegree } from '../../../polynomial/getCoefficients.js';
@@ -81,7 +80,6 @@ function integratePowerOfVariable(exponent, variable) {
 function integrateQuadraticForm({ base, exponent }, variable) {
   const isReciprocal = areEqual(exponent, MINUS_ONE);
   if (!isReciprocal && exponent.key !== '-1/2') return null;
-  if (getTerms(base).length !== 2) return null;
   const [constant, linear, leading] = getCoefficientsOfDegree(base, variable, 2) ?? [];
   if (!leading || !areEqual(linear, ZERO)) return null;
 

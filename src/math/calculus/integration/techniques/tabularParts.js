@@ -3,7 +3,7 @@ import { ZERO, areEqual, getFactors } from '../../../expression/nodes.js';
 import { getDegreeBound } from '../../../polynomial/getCoefficients.js';
 import { simplifyExpression } from '../../../simplification/simplifyExpression.js';
 import { differentiateExpression } from '../../differentiation/findDerivative.js';
-import { isSelfRepeating } from '../integrandShapes.js';
+import { isExponentialOrSinusoid } from '../integrandShapes.js';
 
 // Two rounds of parts are clearer written out.
 const MIN_DEGREE = 3;
@@ -12,13 +12,15 @@ const MAX_DEGREE = 20;
 /** Integrates a polynomial times eᵃˣ, sin ax and the like by repeated parts, laid out as a table. */
 export function applyTabularParts(integrand, search) {
   const { variable } = search;
-  const repeatingFactor = getFactors(integrand).find((factor) => isSelfRepeating(factor, variable));
-  if (!repeatingFactor) return null;
-  const polynomial = createQuotient(integrand, repeatingFactor);
+  const integratedFactor = getFactors(integrand).find((factor) =>
+    isExponentialOrSinusoid(factor, variable),
+  );
+  if (!integratedFactor) return null;
+  const polynomial = createQuotient(integrand, integratedFactor);
   const degree = getDegreeBound(polynomial, variable);
   if (!(degree >= MIN_DEGREE && degree <= MAX_DEGREE)) return null;
 
-  const rows = [{ derivative: polynomial, integral: repeatingFactor }];
+  const rows = [{ derivative: polynomial, integral: integratedFactor }];
   const products = [];
   for (let row = rows[0]; !areEqual(row.derivative, ZERO); row = rows[rows.length - 1]) {
     const integral = search.integrate(row.integral)?.antiderivative;
@@ -32,6 +34,5 @@ export function applyTabularParts(integrand, search) {
     antiderivative: createSum(...products),
     children: [],
     rows,
-    products,
   };
 }

@@ -1,10 +1,5 @@
-import {
-  getBase,
-  getFactors,
-  hasNegativeCoefficient,
-  isRationalNode,
-} from '../../math/expression/nodes.js';
-import { isDivisor } from '../../math/expression/productParts.js';
+import { getBase, getFactors, hasNegativeCoefficient, isRationalNode } from './nodes.js';
+import { isDivisor } from './productParts.js';
 
 const listVariableFactors = (term) => getFactors(term).filter((factor) => !factor.isConstant);
 
