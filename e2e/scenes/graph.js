@@ -1,17 +1,12 @@
-async function openExample(app, title, storedValues) {
-  await app.openTool('graph', storedValues);
-  await app.tapButton('Examples');
-  await app
-    .getButton(new RegExp(`^${title}`))
-    .first()
-    .tap();
-  await app.getButton('Close').waitFor({ state: 'detached' });
-}
-
 export const scenes = {
   initial: (app) => app.openTool('graph'),
   async selectedIntercept(app) {
-    await openExample(app, 'A parabola and a line');
+    await app.openTool('graph');
+    await app.selectOption('Quadratic');
+    await app.fillFields({ b: '−2', c: '−3' });
+    await app.tapButton('Add function');
+    await app.fillFields({ b: '1' });
+    await app.tapButton('Plot');
     const plot = app.getFormula(/^Graph of/);
     const { width, height } = await plot.boundingBox();
     await plot.tap({ position: { x: 0.65 * width, y: height / 2 } });
@@ -49,7 +44,8 @@ export const scenes = {
     await app.tapButton('Add function');
   },
   async rangeError(app) {
-    await openExample(app, 'Inverse proportion');
+    await app.openTool('graph');
+    await app.selectOption('Inverse');
     await app.fillFields({ 'x from': '20' });
     await app.page.getByRole('alert').waitFor();
   },

@@ -10,6 +10,9 @@ import { formatSpeech } from '../../typesetting/formatSpeech.js';
 import { roundValue } from '../../typesetting/latex/formatValue.js';
 import { GraphNotation } from './GraphNotation.js';
 
+/** Lifts the lowest markers clear of the zoom buttons. */
+const BOTTOM_MARGIN_FRACTION = 0.1;
+
 function describeGraph({ sections }) {
   const descriptions = sections.map(({ equation, interceptFacts }) => {
     const intercepts = interceptFacts.map(
@@ -54,5 +57,7 @@ export function fitGraphViewport(result, size) {
   };
   // An angle and a ratio share no unit, so equal scales mean nothing for them.
   const equalScaleViewport = xTickUnit === 'number' ? fitEqualScaleViewport(content, size) : null;
-  return equalScaleViewport ?? fitViewport(content);
+  if (equalScaleViewport) return equalScaleViewport;
+  const { yMin, yMax } = fitViewport(content);
+  return { xMin, xMax, yMin: yMin - BOTTOM_MARGIN_FRACTION * (yMax - yMin), yMax };
 }
