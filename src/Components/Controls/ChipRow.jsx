@@ -6,7 +6,7 @@ import { SPACING } from '@/theme/dimensions';
  * Lays out chips in rows that wrap or, with `isScrollable`, in one row that scrolls under its
  * parent's padding. `label` makes it a radio group with that accessible name.
  */
-export function ChipRow({ label, isScrollable = false, scrollViewRef, children }) {
+export function ChipRow({ label, isScrollable = false, scrollViewRef, onScroll, children }) {
   const groupProps = label && { role: 'radiogroup', 'aria-label': label };
   if (!isScrollable) {
     return (
@@ -18,6 +18,8 @@ export function ChipRow({ label, isScrollable = false, scrollViewRef, children }
   return (
     <ScrollView
       ref={scrollViewRef}
+      onScroll={onScroll}
+      scrollEventThrottle={16}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="always"

@@ -9,7 +9,8 @@ import { useBackButton } from '@/hooks/useBackButton';
 import { useColors } from '@/hooks/useColors';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/theme/dimensions';
 
-const SNAP_POINTS = ['66%', '100%'];
+// The content scrolls only at the highest snap point, so there is just one.
+const SNAP_POINTS = ['80%'];
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.long };
 
 function Backdrop(backdropProps) {

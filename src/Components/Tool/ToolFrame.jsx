@@ -19,9 +19,10 @@ function ToolFooter() {
 
 /**
  * The frame of every tool: header, scrolling `children`, and the keypad or the Share and Save bar.
- * `fieldNames` is the order for the Next key. `sheet` is a Sheet to show over the frame.
+ * `fieldNames` is the order for the Next key. `sheet` is a Sheet to show over the frame. A change
+ * of `scrollResetKey` scrolls back to the top.
  */
-export function ToolFrame({ fieldNames, sheet, children }) {
+export function ToolFrame({ fieldNames, sheet, scrollResetKey, children }) {
   const insets = useSafeAreaInsets();
   const { editorStore } = useToolContext();
   const { scrollViewProps, contentRef } = useActiveFieldScroll();
@@ -32,6 +33,9 @@ export function ToolFrame({ fieldNames, sheet, children }) {
   useEffect(() => {
     if (hasSheet) editorStore.getState().stopEditing();
   }, [editorStore, hasSheet]);
+  useEffect(() => {
+    scrollViewProps.ref.current?.scrollTo({ y: 0 });
+  }, [scrollViewProps.ref, scrollResetKey]);
 
   return (
     <>
