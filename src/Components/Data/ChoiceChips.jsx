@@ -3,7 +3,7 @@ import { Chip } from '@/Components/Controls/Chip';
 import { ChipRow } from '@/Components/Controls/ChipRow';
 import { useChooseInput } from '@/Components/Data/useChooseInput';
 
-/** Chips that set input `name`. `value` is the option in use, which the reader may have inferred. */
+/** Chips that set input `name`. `value` is the option in use, chosen or inferred. */
 export function ChoiceChips({ name, label, options, value }) {
   const chooseValue = useChooseInput(name);
   return (

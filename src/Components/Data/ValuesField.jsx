@@ -5,17 +5,18 @@ import { Chip } from '@/Components/Controls/Chip';
 import { Note } from '@/Components/Controls/Note';
 import { TextField } from '@/Components/Controls/TextField';
 import { useImportValues } from '@/Components/Data/useImportValues';
+import { usePagedEditing } from '@/Components/Data/usePagedEditing';
 import { ValuesHeader } from '@/Components/Data/ValuesHeader';
 import { Field } from '@/Components/Fields/Field';
-import { useEditorState, useFieldError, useToolState } from '@/hooks/useToolContext';
+import { readSlice } from '@/Components/Fields/textSlice';
+import { useFieldError, useToolState } from '@/hooks/useToolContext';
 import { SPACING } from '@/theme/dimensions';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
-import { MAX_TEXT_SIZE } from '@/tools/data/dataLimits';
 
 const VALUES_FIELD = { name: 'valuesText', keypad: 'list' };
 const VISIBLE_LINE_COUNT = 4;
 const MAX_PREVIEW_LENGTH = 300;
-// A native text input lays out all of its text on every change, so longer text shows as a preview.
+// A native text input lays out all of its text on every change, so longer text is edited in pages.
 const MAX_INLINE_LENGTH = 3000;
 const { fontSize, lineHeight } = TEXT_STYLES.button;
 // One element for every render, so that a key press does not render the header again.
@@ -30,11 +31,9 @@ function selectPreviewText({ inputs }) {
     .join('\n');
 }
 
-function ValuesPreview(textFieldProps) {
+function ValuesPreview({ onEdit, ...textFieldProps }) {
   const inputRef = useRef(null);
   const previewText = useToolState(selectPreviewText);
-  const startEditing = useEditorState((state) => state.startEditing);
-
   return (
     <>
       <TextField
@@ -45,14 +44,28 @@ function ValuesPreview(textFieldProps) {
         {...textFieldProps}
       />
       <Note text="Only the start is shown.">
-        <Chip
-          icon="edit-2"
-          label="Edit"
-          aria-label="Edit all values"
-          onPress={() => startEditing(VALUES_FIELD)}
-        />
+        <Chip icon="edit-2" label="Edit" aria-label="Edit values" onPress={onEdit} />
       </Note>
     </>
+  );
+}
+
+function PageControls({ page, showPreviousPage, showNextPage }) {
+  return (
+    <Note text={`Editing the part from line ${page.lineNumber}.`}>
+      <Chip
+        icon="chevron-left"
+        aria-label="Previous part"
+        disabled={page.prefixLength === 0}
+        onPress={showPreviousPage}
+      />
+      <Chip
+        icon="chevron-right"
+        aria-label="Next part"
+        disabled={page.suffixLength === 0}
+        onPress={showNextPage}
+      />
+    </Note>
   );
 }
 
@@ -60,13 +73,13 @@ function ValuesPreview(textFieldProps) {
 export function ValuesField({ isAsking }) {
   const { fontScale } = useWindowDimensions();
   const isTextLong = useToolState(selectIsTextLong);
-  const isActive = useEditorState(({ activeField }) => activeField?.name === VALUES_FIELD.name);
   const error = useFieldError(VALUES_FIELD.name);
   const { replaceValues } = useImportValues();
+  const { isActive, page, editFirstPage, ...pageActions } = usePagedEditing(VALUES_FIELD);
 
   /** A long system paste gets the checks, the preview and the Undo of the Paste button. */
   function handlePasteText(text) {
-    const isImport = text.length > (isTextLong ? MAX_TEXT_SIZE : MAX_INLINE_LENGTH);
+    const isImport = readSlice(text, page).length > MAX_INLINE_LENGTH;
     if (isImport) replaceValues(text);
     return isImport;
   }
@@ -78,19 +91,23 @@ export function ValuesField({ isAsking }) {
     isInvalid: error !== undefined && !isAsking,
     inputStyle: [styles.input, { height }],
   };
-  if (isTextLong && !isActive) return <ValuesPreview {...textFieldProps} />;
+  if (isTextLong && !isActive) return <ValuesPreview onEdit={editFirstPage} {...textFieldProps} />;
 
   return (
-    <Field
-      {...VALUES_FIELD}
-      {...textFieldProps}
-      label="Values"
-      placeholder="Type or paste numbers"
-      autoFocus={isTextLong}
-      submitBehavior="newline"
-      onSubmitEditing={undefined}
-      onPasteText={handlePasteText}
-    />
+    <>
+      <Field
+        {...VALUES_FIELD}
+        {...textFieldProps}
+        label="Values"
+        placeholder="Type or paste numbers"
+        slice={page}
+        autoFocus={isTextLong}
+        submitBehavior="newline"
+        onSubmitEditing={undefined}
+        onPasteText={handlePasteText}
+      />
+      {page && <PageControls page={page} {...pageActions} />}
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useToolContext } from '@/hooks/useToolContext';
 
-/** Returns a setter for input `name` that skips the debounce, for controls that show the outcome. */
+/** Returns a setter for input `name` that skips the debounce, for chips and steppers. */
 export function useChooseInput(name) {
   const { toolStore } = useToolContext();
   return (value) => {

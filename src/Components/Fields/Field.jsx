@@ -35,6 +35,7 @@ function FieldLabel({ latex, caption }) {
  * `latex` or `caption` before the text. `keypad` is 'number', 'expression', 'list' or 'system', and
  * `variable` is the letter on the variable key. `onPasteText` receives the text after a paste, and
  * returns true to keep it out of the field. Other props go to TextField.
+ * With `slice` (see textSlice.js), the field shows and edits only that part of the input.
  */
 export function Field({
   name,
@@ -43,10 +44,11 @@ export function Field({
   caption,
   keypad = 'number',
   variable = 'x',
+  slice,
   onPasteText,
   ...textFieldProps
 }) {
-  const editingProps = useFieldEditing({ name, keypad, variable, onPasteText });
+  const editingProps = useFieldEditing({ name, keypad, variable, slice, onPasteText });
   const error = useFieldError(name);
 
   return (

@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { readSlice, writeSlice } from '@/Components/Fields/textSlice';
 import { applyTextEdit } from '@/Components/Keypad/applyTextEdit';
 import { useEditorState, useToolContext, useToolInput } from '@/hooks/useToolContext';
 import { getInputAtPath } from '@/tools/shared/inputPaths';
@@ -7,9 +8,10 @@ import { getInputAtPath } from '@/tools/shared/inputPaths';
 const END_OF_TEXT = { start: Infinity, end: Infinity };
 
 /** Connects input `name` to the keypad, and returns the props for its TextField. */
-export function useFieldEditing({ name, keypad, variable, onPasteText }) {
+export function useFieldEditing({ name, keypad, variable, slice, onPasteText }) {
   const { toolStore, editorStore } = useToolContext();
-  const [text = '', setText] = useToolInput(name);
+  const [fullText = '', setFullText] = useToolInput(name);
+  const text = readSlice(fullText, slice);
   const isActive = useEditorState((state) => state.activeField?.name === name);
   const usesSystemKeyboard = useEditorState(
     ({ activeField, layout }) => (activeField?.name === name ? layout : keypad) === 'system',
@@ -27,8 +29,15 @@ export function useFieldEditing({ name, keypad, variable, onPasteText }) {
     if (text !== typedTextRef.current) selectionRef.current = END_OF_TEXT;
   }, [text]);
 
+  // Registering the field again would stop editing, so its handle reads the slice from a ref.
+  const sliceRef = useRef(slice);
   useEffect(() => {
-    const getText = () => getInputAtPath(toolStore.getState().inputs, name) ?? '';
+    sliceRef.current = slice;
+  }, [slice]);
+
+  useEffect(() => {
+    const getFullText = () => getInputAtPath(toolStore.getState().inputs, name) ?? '';
+    const getText = () => readSlice(getFullText(), sliceRef.current);
     function selectRange(start, end) {
       selectionRef.current = { start, end };
       setForcedSelection(selectionRef.current);
@@ -42,12 +51,12 @@ export function useFieldEditing({ name, keypad, variable, onPasteText }) {
       applyEdit(edit) {
         const edited = applyTextEdit(getText(), selectionRef.current, edit);
         typedTextRef.current = edited.text;
-        setText(edited.text);
+        setFullText(writeSlice(getFullText(), sliceRef.current, edited.text));
         selectRange(edited.caret, edited.caret);
         inputRef.current.focus();
       },
     });
-  }, [toolStore, editorStore, name, setText]);
+  }, [toolStore, editorStore, name, setFullText]);
 
   return {
     inputRef,
@@ -64,8 +73,9 @@ export function useFieldEditing({ name, keypad, variable, onPasteText }) {
       setForcedSelection(undefined);
       typedTextRef.current = nextText;
       const isPaste = nextText.length > text.length + 1;
-      const isHandled = isPaste && onPasteText?.(nextText);
-      if (!isHandled) setText(nextText);
+      const nextFullText = writeSlice(fullText, slice, nextText);
+      const isHandled = isPaste && onPasteText?.(nextFullText);
+      if (!isHandled) setFullText(nextFullText);
     },
     onSelectionChange({ nativeEvent }) {
       selectionRef.current = nativeEvent.selection;

@@ -4,7 +4,7 @@ import { createRational } from '../numbers/rational.js';
 // 48 digits: more than the 24 integer digits and 8 decimals that a result can show.
 const ROOT_PRECISION_BITS = 160n;
 
-/** Exact if the root is rational. Otherwise the relative error is under 2^−ROOT_PRECISION_BITS. */
+/** Exact if the root is rational. Else its relative error is under 2^−ROOT_PRECISION_BITS. */
 function approximateSquareRoot({ n: numerator, d: denominator }) {
   const radicand = (numerator * denominator) << (2n * ROOT_PRECISION_BITS);
   const root = getIntegerRoot(radicand, 2n);

@@ -68,7 +68,7 @@ function roundWorkingValue(rational, digitCount) {
   return { latex: rational.s < 0n ? `-${magnitude}` : magnitude, isExact };
 }
 
-/** Counts the leading digits of the mean that cancel when a value or the reference is subtracted. */
+/** Counts the mean's leading digits that cancel when a value or the reference is subtracted. */
 function countCancellingDigits({ mean, minimum, maximum, reference }) {
   const differences = [maximum.sub(minimum), mean.sub(reference ?? mean)].filter(
     ({ n }) => n !== 0n,

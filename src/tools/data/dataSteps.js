@@ -15,7 +15,7 @@ const formatRightSide = (rounded) => `${getRelation(rounded)} ${rounded.latex}`;
 const formatDifference = (left, right) =>
   `${left.latex} - ${right.latex.startsWith('-') ? `(${right.latex})` : right.latex}`;
 
-/** Adds a term for each value, and ends with an ellipsis where the sum would be too long to read. */
+/** Adds a term for each value, and ends with an ellipsis where the sum would be too long. */
 function formatSeries(values, { roundLocation }, formatTerm) {
   const terms = [];
   let isExact = true;
@@ -113,6 +113,8 @@ function createUncertaintySteps({ values }, statistics, notation) {
   const deviation = notation.roundSpread(statistics.standardDeviation);
   const quotient = formatFraction(deviation.latex, `\\sqrt{${values.length}}`);
   const result = formatRightSide(notation.roundSpread(statistics.standardError));
+  const degreeCount = formatCount(values.length - 1, 'degree');
+  const verdict = describeReference(statistics, notation);
   const criticalValue = formatDecimal(statistics.interval.criticalValue, CRITICAL_VALUE_DECIMALS);
   return [
     {
@@ -120,7 +122,7 @@ function createUncertaintySteps({ values }, statistics, notation) {
       expr: `\\text{SE} = \\frac{s}{\\sqrt{n}} ${getRelation(deviation)} ${quotient} ${result}`,
     },
     {
-      text: `For the 95% confidence interval, Student's t with ${formatCount(values.length - 1, 'degree')} of freedom is about ${criticalValue}. ${describeReference(statistics, notation)}`.trim(),
+      text: `For the 95% confidence interval, Student's t with ${degreeCount} of freedom is about ${criticalValue}. ${verdict}`.trim(),
       expr: `\\bar{x} \\pm t \\cdot \\text{SE} \\approx ${formatInterval(statistics)}`,
     },
   ];

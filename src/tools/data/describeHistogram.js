@@ -7,7 +7,7 @@ import { appendUnit, createFixedScale, formatCount } from './dataNotation.js';
 const AXIS_DIGIT_COUNT = 2;
 const DESCRIPTION_DIGIT_COUNT = 3;
 
-/** Returns the shortest scale that writes `edges` exactly, within `maxDigitCount` of their width. */
+/** Returns the shortest exact scale for `edges`, up to `maxDigitCount` digits of the width. */
 function createEdgeScale(edges, maxDigitCount) {
   const widthExponent = getDecimalExponent(edges[1].sub(edges[0]));
   const isExactAt = (exponent) =>
@@ -46,7 +46,7 @@ function describeBar(valueCount, rangeText) {
   return { valueCount, rangeText, countText, description: `${rangeText}: ${countText}` };
 }
 
-/** Returns 0 at the minimum and 1 at the maximum. The one bar of equal values is centred on them. */
+/** Returns 0 at the minimum and 1 at the maximum. Equal values lie at 0.5. */
 function getPosition(value, { minimum, maximum }) {
   if (minimum.equals(maximum)) return 0.5 + value.compare(minimum);
   return convertToNumber(value.sub(minimum).div(maximum.sub(minimum)));

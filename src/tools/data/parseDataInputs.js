@@ -6,7 +6,7 @@ import { splitCsvSummary } from './dataCsv.js';
 import { describeReading, describeReadingError } from './describeReading.js';
 import { readValues } from './reader/readValues.js';
 
-/** The `binCount` input for ⌈√n⌉ bins. A blank one means the same, unless a pasted CSV has a count. */
+/** The `binCount` input for ⌈√n⌉ bins. Unlike a blank one, it overrides a pasted CSV. */
 export const AUTO_BIN_COUNT = 'auto';
 
 // A lone minus sign has no values, and "5.2 cm 5.1 c" has two units.

@@ -18,6 +18,11 @@ function isNumberList(text, commaRole) {
   return tokens.length > 1 && tokens.every(isNumberLike);
 }
 
+/** 1/15 is a date, not a fraction, where it starts a row of other numbers. */
+function startsWithShortDate([firstText, secondText]) {
+  return SHORT_DATE_PATTERN.test(firstText) && !SHORT_DATE_PATTERN.test(secondText.trim());
+}
+
 function describeColumn(sampleRows, index, commaRole) {
   const numbers = [];
   const otherTexts = [];
@@ -27,18 +32,15 @@ function describeColumn(sampleRows, index, commaRole) {
     if (value) numbers.push(value.number);
     else if (text !== '') otherTexts.push(text);
   }
-  const isShortDate = (text = '') => SHORT_DATE_PATTERN.test(text);
-  // 1/15 is a date, not a fraction, where it starts each row of other numbers.
-  const hasDates =
-    index === 0 && sampleRows.every((cells) => isShortDate(cells[0]) && !isShortDate(cells[1]));
+
   const labels = otherTexts.filter((text) => !BLANK_CELL_PATTERN.test(text));
+  const isMostlyText = labels.length > numbers.length;
   return {
     index,
     numbers,
     isEmpty: numbers.length + otherTexts.length === 0,
-    isText: hasDates || labels.length > numbers.length,
-    hasLists:
-      labels.length > numbers.length && labels.every((text) => isNumberList(text, commaRole)),
+    isText: isMostlyText || (index === 0 && sampleRows.every(startsWithShortDate)),
+    hasLists: isMostlyText && labels.every((text) => isNumberList(text, commaRole)),
   };
 }
 

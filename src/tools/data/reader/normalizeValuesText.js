@@ -5,6 +5,7 @@ const GROUPING_SPACE_PATTERN = /[\u00a0\u2009\u202f]/g;
 const SPACE_GROUPED_PATTERN = /(^|[^\d.])([1-9]\d{0,2}(?:[\u00a0\u2009\u202f]\d{3}){1,5})(?!\d)/g;
 const POWER_OF_TEN_PATTERN =
   /(\d\.?) ?[x×*·⋅] ?10(?: ?(?:\^|\*\*) ?(?:([+-]?\d+)|[({]([+-]?\d+)[)}])|(-\d+))/gi;
+const RAISED_POWER_PATTERN = /10([⁺⁻]?[⁰¹²³⁴⁵⁶⁷⁸⁹]+)/g;
 const BARE_POWER_OF_TEN_PATTERN = /(^|[\s,;])([+-]?)10\^([+-]?\d+)/g;
 const BRACKETED_UNCERTAINTY_PATTERN = /\(([+-]?[\d.,]+) ?± ?([\d.,]+)\)( ?[x×*·] ?10\^[+-]?\d+)?/g;
 const BRACKETED_LIST_PATTERN = /^(\s*)c?\(([^()]*)\)\s*$/;
@@ -21,7 +22,7 @@ function removeGroupingSpaces(text) {
 
 function normalizeCharacters(text) {
   const expandedText = removeGroupingSpaces(text)
-    .replace(/10([⁺⁻]?[⁰¹²³⁴⁵⁶⁷⁸⁹]+)/g, (match, exponent) => `10^${exponent.normalize('NFKC')}`)
+    .replace(RAISED_POWER_PATTERN, (match, exponent) => `10^${exponent.normalize('NFKC')}`)
     .replace(/[¼-¾⅓-⅞]/g, (fraction) => ` ${fraction.normalize('NFKC').replace('⁄', '/')}`)
     .replace(/[，、]/g, ', ')
     .replace(/[\uff01-\uff5e]/g, (character) => character.normalize('NFKC'))

@@ -8,7 +8,7 @@ const DECIMAL_PATTERN = /^-?(?:\d+(?:\.\d*)?|\.\d+)(?:e[+-]?\d+)?$/i;
 const SPACE_GROUPED_PATTERN = /^-?[1-9]\d{0,2}(?:[ ']\d{3})+(?:[.,]\d+)?$/;
 const COMMA_GROUPED_PATTERN = /^-?[1-9]\d{0,2}(?:,\d{3})+(?:\.\d*)?$/;
 const POINT_GROUPED_PATTERN = /^-?[1-9]\d{0,2}(?:\.\d{3})+(?:,\d+)?$/;
-// A leading zero or a year marks a date. The bound on denominators also bounds their common multiple.
+// A leading zero or a year marks a date. Small denominators keep their common multiple small.
 const FRACTION_PATTERN = /^(-?)(?:(\d+) +)?([1-9]\d*)\/([1-9]\d{0,2}|1000)$/;
 const IRRATIONAL_PATTERN = /π|pi|√/i;
 

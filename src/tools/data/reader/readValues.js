@@ -13,7 +13,7 @@ import { transposeRows } from './transposeRows.js';
 
 const createFailure = (code) => ({ values: [], skipped: [], error: { code } });
 
-/** Returns the `cells` to read, their `name`, and the `titleLines` that are not a table's header. */
+/** Returns the `cells` to read, their `name`, and the `titleLines` above any header. */
 function selectData({ headingLines, dataLines }, table, commaRole, chosenColumn) {
   if (!table) {
     const name = headingLines[headingLines.length - 1]?.text;
