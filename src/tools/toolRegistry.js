@@ -1,7 +1,13 @@
 import * as v from 'valibot';
 
 import { catchMathError } from '../math/MathError.js';
+import { calculusTool } from './calculus/calculusTool.js';
+import { dataTool } from './data/dataTool.js';
 import { factorTool } from './factor/factorTool.js';
+import { graphTool } from './graph/graphTool.js';
+import { matrixTool } from './matrix/matrixTool.js';
+import { sequenceTool } from './sequence/sequenceTool.js';
+import { vectorTool } from './vector/vectorTool.js';
 import { DEFAULT_SETTINGS } from './shared/defaultSettings.js';
 import { describeError } from './shared/describeError.js';
 import { FieldReader } from './shared/FieldReader.js';
@@ -11,6 +17,12 @@ export const FORM_ERROR_KEY = 'form';
 
 const TOOLS = {
   factor: factorTool,
+  graph: graphTool,
+  sequence: sequenceTool,
+  vector: vectorTool,
+  matrix: matrixTool,
+  calculus: calculusTool,
+  data: dataTool,
 };
 
 export function getTool(toolId) {

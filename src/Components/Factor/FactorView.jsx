@@ -1,5 +1,7 @@
+import { ParabolaPlot } from '@/Components/Factor/ParabolaPlot';
 import { FieldRow } from '@/Components/Fields/FieldRow';
 import { InputTabs } from '@/Components/Fields/InputTabs';
+import { AnswerCheckCard } from '@/Components/Tool/AnswerCheckCard';
 import { ResultCard } from '@/Components/Tool/ResultCard';
 import { SolutionSection } from '@/Components/Tool/SolutionSection';
 import { StepsCard } from '@/Components/Tool/StepsCard';
@@ -28,6 +30,19 @@ const MODES = [
   },
 ];
 
+function FactorSolution({ solution }) {
+  return (
+    <>
+      <ParabolaPlot solution={solution} />
+      <StepsCard solution={solution} />
+      <AnswerCheckCard
+        solution={solution}
+        prompt="Type your own factorization to see whether it is right and complete."
+      />
+    </>
+  );
+}
+
 export function FactorView() {
   const [mode] = useToolInput('mode');
   const { prompt, fields } = MODES.find(({ value }) => value === mode);
@@ -37,7 +52,7 @@ export function FactorView() {
       <InputTabs name="mode" label="Input form" options={MODES} />
       <FieldRow fields={fields} />
       <ResultCard prompt={prompt} />
-      <SolutionSection component={StepsCard} />
+      <SolutionSection component={FactorSolution} />
     </ToolFrame>
   );
 }
