@@ -44,6 +44,7 @@ export const FORMULA_SIZES = {
   key: 20,
   step: 19,
   label: 18,
+  stepMinimum: 17,
   smallKey: 16,
   chip: 16,
 };

@@ -24,7 +24,9 @@ function Step({ step, stepNumber, isLast, inset }) {
       </View>
       <View style={[styles.content, !isLast && styles.spaced]}>
         <AppText>{step.text}</AppText>
-        {Boolean(step.expr) && <Formula latex={step.expr} inset={inset + GUTTER_WIDTH} />}
+        {Boolean(step.expr) && (
+          <Formula latex={step.expr} minSize="stepMinimum" inset={inset + GUTTER_WIDTH} />
+        )}
       </View>
     </View>
   );
