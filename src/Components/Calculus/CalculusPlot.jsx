@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { Plot } from '@/Components/Plot/Plot';
 import { fitViewport } from '@/math/plotting/fitViewport';
+import { clampValue } from '@/math/plotting/viewport';
 
 const CURVE_COLOR = 'accent';
 const LINE_COLOR = 'orange';
@@ -11,14 +12,21 @@ function createPlotProps({ evaluate, xMin, xMax, area, marker, evaluateTangent, 
   const curve = { evaluate, color: CURVE_COLOR };
   const points = marker ? [{ ...marker, color: LINE_COLOR }] : [];
   // The margins are added afterwards, so that a steep curve there does not flatten the rest.
-  const viewport = fitViewport({ xMin, xMax, curves: [curve], points: area ? [{ y: 0 }] : points });
+  const { yMin, yMax } = fitViewport({
+    xMin,
+    xMax,
+    curves: [curve],
+    points: area ? [{ y: 0 }] : points,
+  });
   const margin = MARGIN_FRACTION * (xMax - xMin);
+  const viewport = { xMin: xMin - margin, xMax: xMax + margin, yMin, yMax };
+  const clampX = (x) => clampValue(x, viewport.xMin, viewport.xMax);
 
   return {
-    viewport: { ...viewport, xMin: xMin - margin, xMax: xMax + margin },
+    viewport,
     curves: evaluateTangent ? [curve, { evaluate: evaluateTangent, color: LINE_COLOR }] : [curve],
     points,
-    areas: area ? [{ ...curve, ...area }] : [],
+    areas: area ? [{ ...curve, from: clampX(area.from), to: clampX(area.to) }] : [],
     asymptotes: verticalLineX === undefined ? [] : [{ x: verticalLineX, color: LINE_COLOR }],
   };
 }

@@ -1,4 +1,5 @@
 import { isInfinitePoint } from '../../math/calculus/points/points.js';
+import { computeWithinLimit } from '../../math/expression/workLimit.js';
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import { formatLatex } from '../../typesetting/latex/formatLatex.js';
 import { formatSyntax } from '../../typesetting/latex/formatSyntax.js';
@@ -7,6 +8,7 @@ import { formatLongConstant } from './formatApproximation.js';
 
 // An exact value with more characters than this is shown as its decimal.
 const MAX_EXACT_LENGTH = 40;
+const MAX_ROUNDING_WORK = 8000;
 const RELATION_SYMBOLS = { nonzero: '\\ne', positive: '>', nonnegative: '\\ge' };
 
 export function formatInfinity(sign) {
@@ -17,6 +19,14 @@ export function formatInfinity(sign) {
 export function isShortValue(value, format) {
   const exact = formatExact(value, format);
   return exact !== null && formatPlainText(exact).length <= MAX_EXACT_LENGTH;
+}
+
+/** Writes ` = exact ≈ decimal`, or only ` ≈ decimal` where the exact form is long. */
+function formatRightSide(value, format) {
+  const exactSide =
+    isShortValue(value, format) &&
+    computeWithinLimit(MAX_ROUNDING_WORK, () => formatEquation('', value, format));
+  return exactSide || ` \\approx ${formatLongConstant(value, format.decimals)}`;
 }
 
 /** Returns the functions that write the parts of one problem in its own variable. */
@@ -57,11 +67,12 @@ export function createCalculusNotation({ variable, syntax }, format) {
     return `\\lim_{${x} \\to ${base}^{${side > 0 ? '+' : '-'}}}`;
   }
 
-  /** formatEquation, with only the decimal where the exact form is long. */
+  // The answer and the steps show the same value, and rounding it can take arbitrary precision.
+  const rightSidesByKey = new Map();
   function formatShortEquation(leftSide, value) {
-    return isShortValue(value, format)
-      ? formatEquation(leftSide, value, format)
-      : `${leftSide} \\approx ${formatLongConstant(value, format.decimals)}`;
+    if (!rightSidesByKey.has(value.key))
+      rightSidesByKey.set(value.key, formatRightSide(value, format));
+    return leftSide + rightSidesByKey.get(value.key);
   }
 
   function formatLimitEquation(leftSide, { kind, value, sign }) {

@@ -1,5 +1,6 @@
 // The steps that evaluate a definite integral from its antiderivative.
 import { areEqual } from '../../math/expression/nodes.js';
+import { computeWithinLimit } from '../../math/expression/workLimit.js';
 import { formatOperand, formatValue } from '../../typesetting/latex/formatValue.js';
 import { joinEqualities, joinTerms } from '../../typesetting/latex/latexHelpers.js';
 import { isShortValue } from './calculusNotation.js';
@@ -8,18 +9,24 @@ import { formatLongConstant } from './formatApproximation.js';
 const MAX_SHOWN_SEGMENT_COUNT = 4;
 // Operands carry more decimals than their difference, so that the subtraction adds up.
 const EXTRA_DECIMAL_COUNT = 2;
+const MAX_OPERAND_WORK = 500;
+
+function formatRoundedOperands(minuend, subtrahend, decimals) {
+  const [first, second] = [minuend, subtrahend].map((node) => formatLongConstant(node, decimals));
+  return `${first} - ${second.startsWith('-') ? `(${second})` : second}`;
+}
 
 /** Writes `leftSide = F(b) − F(a) = value` with the numbers filled in. */
-function formatSubtraction(leftSide, { ends, value }, { format }) {
+function formatSubtraction(leftSide, { ends, value }, { format, formatShortEquation }) {
   const [subtrahend, minuend] = ends.map(({ limit }) => limit.value);
   if ([minuend, subtrahend, value].every((node) => isShortValue(node, format))) {
     const operands = `${formatValue(minuend, format)} - ${formatOperand(subtrahend, format)}`;
     return joinEqualities(leftSide, operands, formatValue(value, format));
   }
-  const [first, second] = [minuend, subtrahend].map((node) =>
-    formatLongConstant(node, format.decimals + EXTRA_DECIMAL_COUNT),
+  const operands = computeWithinLimit(MAX_OPERAND_WORK, () =>
+    formatRoundedOperands(minuend, subtrahend, format.decimals + EXTRA_DECIMAL_COUNT),
   );
-  const operands = `${first} - ${second.startsWith('-') ? `(${second})` : second}`;
+  if (!operands) return formatShortEquation(leftSide, value);
   return [leftSide, operands, formatLongConstant(value, format.decimals)].join(' \\approx ');
 }
 

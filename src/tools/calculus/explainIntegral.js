@@ -30,7 +30,7 @@ function explainIndefiniteIntegral(problem, result, notation) {
   const heading = 'Antiderivative';
   if (!result.antiderivative) {
     const text =
-      'No standard technique gives an antiderivative. Many functions have none that can be written as a formula.';
+      'No technique that Quadrant knows gives an antiderivative. Many functions have none that can be written as a formula.';
     const notes = ['Enter both bounds to get a numeric value.'];
     return {
       title,

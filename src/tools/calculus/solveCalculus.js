@@ -9,7 +9,7 @@ import { createNegation } from '../../math/expression/constructors.js';
 import { formatAscii } from '../../math/expression/formatAscii.js';
 import { computeWithinLimit } from '../../math/expression/workLimit.js';
 
-const MAX_POINT_WORK = 14_000;
+const MAX_POINT_WORK = 10_000;
 const MAX_TANGENT_WORK = 2500;
 const MAX_INTEGRAL_WORK = 14_000;
 
