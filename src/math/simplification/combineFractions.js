@@ -49,7 +49,7 @@ function combineRadicand(radicand) {
   );
 }
 
-/** True if writing the base of `multiple` in terms of the base of `factor` can shorten a product. */
+/** True if dividing the base of `multiple` by the base of `factor` can shorten a product. */
 function canCancel(multiple, factor) {
   if (multiple === factor || !isIntegerNode(getExponent(multiple))) return false;
   const hasEqualTermCount = getBase(multiple).terms.length === getBase(factor).terms.length;

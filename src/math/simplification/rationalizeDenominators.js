@@ -21,9 +21,9 @@ const hasSquareRoot = (term) =>
   getFactors(term).some((factor) => !factor.isConstant && areEqual(getExponent(factor), HALF));
 
 /**
- * For a factor 1/(a + b)ⁿ in which the term a holds a square root, returns the `conjugate` a − b and
- * the multiplied-out `product` of the two, with signs that make `product` start positive. Returns
- * null for any other factor.
+ * For a factor 1/(a + b)ⁿ in which the term a holds a square root, returns the `conjugate` a − b
+ * and the multiplied-out `product` of the two, with signs that make `product` start positive.
+ * Returns null for any other factor.
  */
 export function findConjugate(factor) {
   if (!isDivisor(factor) || !isIntegerNode(factor.exponent) || factor.base.type !== 'sum')

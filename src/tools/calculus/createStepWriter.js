@@ -2,9 +2,10 @@ import { orderTerms } from '../../math/expression/orderTerms.js';
 import { formatExponentForm, formatLatex } from '../../typesetting/latex/formatLatex.js';
 import { joinEqualities } from '../../typesetting/latex/latexHelpers.js';
 
-// Past this many steps, or for a result this long, a part is stated in one step.
-const MAX_DETAILED_STEP_COUNT = 50;
-const MAX_DETAILED_KEY_LENGTH = 1000;
+// Typesetting time grows with the length of the formulas. Once the steps hold this much LaTeX, or
+// for a result this long, a part is stated in one step.
+const MAX_DETAILED_LATEX_LENGTH = 6000;
+const MAX_DETAILED_KEY_LENGTH = 800;
 
 /** Brackets a sum or a negative term, so that it can follow an operator. */
 export function bracketOperand(node, latex) {
@@ -34,6 +35,11 @@ export function createStepWriter(format) {
     return formatNode(constant).replace(/^(-?)1$/, '$1');
   }
 
+  function hasRoomForDetail(result) {
+    const latexLength = steps.reduce((total, { expr }) => total + expr.length, 0);
+    return latexLength < MAX_DETAILED_LATEX_LENGTH && result.key.length <= MAX_DETAILED_KEY_LENGTH;
+  }
+
   return {
     steps,
     formatCoefficient,
@@ -41,9 +47,7 @@ export function createStepWriter(format) {
     formatProduct,
     formatIdentity: (sides) => joinEqualities(...sides.map(formatNode)),
     formatPower: (base, exponent) => formatExponentForm(base, exponent, format),
-    hasRoomForDetail: (result) =>
-      steps.length === 0 ||
-      (steps.length < MAX_DETAILED_STEP_COUNT && result.key.length <= MAX_DETAILED_KEY_LENGTH),
+    hasRoomForDetail,
     /** Each of `lines` is a formula on a line of its own. */
     addStep(text, ...lines) {
       steps.push({ text, expr: lines.join(' \\\\ ') });

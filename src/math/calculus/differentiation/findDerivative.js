@@ -22,7 +22,7 @@ import { simplifyExpression } from '../../simplification/simplifyExpression.js';
 import { FUNCTION_DERIVATIVES } from './functionDerivatives.js';
 
 // Nested functions multiply a derivative's length. Past this it is unreadable, and slow to typeset.
-const MAX_KEY_LENGTH = 5000;
+const MAX_KEY_LENGTH = 4000;
 const MAX_KEY_LENGTH_FOR_SIMPLIFIED_PARTS = 120;
 
 /** Views a power or a call as an outer function, `createOuter`, of the expression `inner`. */

@@ -1,5 +1,5 @@
-// A rule record is `{ name, integrand, variable, antiderivative, children }`, plus the parts that its
-// steps show. `children` are the records of the integrals that it reduces to. The search adds
+// A rule record is `{ name, integrand, variable, antiderivative, children }`, plus the parts that
+// its steps show. `children` are the records of the integrals that it reduces to. The search adds
 // `integrand` and `variable`.
 import { createSum } from '../../expression/constructors.js';
 import { areEqual, isCallTo } from '../../expression/nodes.js';
@@ -14,14 +14,8 @@ import { simplifyAntiderivative } from './simplifyAntiderivative.js';
  */
 export function integrateRewritten(search, rewritten, details) {
   const child = search.integrate(rewritten);
-  return (
-    child && {
-      name: 'rewrite',
-      antiderivative: child.antiderivative,
-      children: [child],
-      ...details,
-    }
-  );
+  if (!child) return null;
+  return { name: 'rewrite', antiderivative: child.antiderivative, children: [child], ...details };
 }
 
 /**

@@ -30,8 +30,8 @@ function applyFirstTechnique(integrand, search) {
 }
 
 /**
- * Returns what a technique may use: its `variable`, `createVariable(kind)` for an unused letter, and
- * `integrate(integrand, newVariable?)` for the integrals that it reduces to.
+ * Returns what a technique may use: its `variable`, `createVariable(kind)` for an unused letter,
+ * and `integrate(integrand, newVariable?)` for the integrals that it reduces to.
  */
 function createSearch(state, variables, depth) {
   const isUnused = (letter) => variables.every(({ name }) => name !== letter);

@@ -68,7 +68,7 @@ function dropImpliedBars(antiderivative, integrand) {
   );
 }
 
-/** Terms with the same key are collected. The first kind of part that a term has decides its key. */
+/** Terms with equal keys are collected. A term's key lists the first kind of part that it has. */
 function getGroupKey(term) {
   const factors = getFactors(term).filter((factor) => !factor.isConstant);
   const sharedFactors = factors.filter(

@@ -50,7 +50,7 @@ function explainBackSubstitution(rule, { writer }) {
   writer.addStep('Substitute back.', formatSolvedIntegral(rule, writer));
 }
 
-/** Shows the integrand as a function of the substituted function, times that function's derivative. */
+/** Shows the integrand as h(g(x)) · g′(x), before g(x) is substituted. */
 function explainPreparation(rule, { writer }) {
   const {
     variable,

@@ -37,8 +37,13 @@ function explainRule(rule, context) {
 export function createDerivativeSteps({ variable, derivative, rule }, format) {
   const writer = createStepWriter(format);
   const label = `f'(${writer.formatNode(variable)})`;
+  const conclusion = `${label} = ${writer.formatNode(derivative)}`;
+  if (!writer.hasRoomForDetail(rule.derivative)) {
+    return [{ text: 'This derivative is too long to show rule by rule.', expr: conclusion }];
+  }
+
   const isSimplifiedNext = !areEqual(derivative, rule.derivative);
   explainRule(rule, { writer, variable, label, depth: 0, isOutermost: true, isSimplifiedNext });
-  if (isSimplifiedNext) writer.addStep('Simplify.', `${label} = ${writer.formatNode(derivative)}`);
+  if (isSimplifiedNext) writer.addStep('Simplify.', conclusion);
   return writer.steps;
 }

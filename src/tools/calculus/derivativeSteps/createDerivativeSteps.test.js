@@ -46,3 +46,7 @@ test('the parts avoid the letter of the variable', () => {
 test('deep nesting is summarized', () => {
   expect(listStepFormulas(`${'sin('.repeat(15)}x`).length).toBeLessThan(25);
 });
+
+test('a very long derivative is stated in one step', () => {
+  expect(listStepFormulas(`${'sin('.repeat(25)}x`)).toHaveLength(1);
+});

@@ -13,7 +13,7 @@ import { factorPolynomial } from '../../../polynomial/factorPolynomial.js';
 import { createPolynomial, getCoefficients } from '../../../polynomial/getCoefficients.js';
 import { splitOverReals } from './splitOverReals.js';
 
-const QUADRATIC_LENGTH = 3;
+export const QUADRATIC_LENGTH = 3;
 
 const getLeadingCoefficient = (coefficients) => coefficients[coefficients.length - 1];
 

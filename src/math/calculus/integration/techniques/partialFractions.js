@@ -8,14 +8,17 @@ import { ONE, areEqual } from '../../../expression/nodes.js';
 import { createPolynomial, getCoefficients } from '../../../polynomial/getCoefficients.js';
 import { combineFractions } from '../../../simplification/combineFractions.js';
 import { decomposeFraction } from '../rational/decomposeFraction.js';
-import { factorDenominator, multiplyFactors } from '../rational/factorDenominator.js';
+import {
+  QUADRATIC_LENGTH,
+  factorDenominator,
+  multiplyFactors,
+} from '../rational/factorDenominator.js';
 import { matchRationalFunction } from '../rational/matchRationalFunction.js';
 import { integrateRewritten } from '../ruleRecords.js';
 
 const MAX_DEGREE = 12;
 // Above this degree, u = xᵏ is tried first, because it leaves fewer unknowns.
 const MAX_PREFERRED_DEGREE = 4;
-const QUADRATIC_LENGTH = 3;
 
 function createFraction({ base, exponent, values }, variable) {
   const numerator = createPolynomial([...values].reverse(), variable);
@@ -58,8 +61,8 @@ function integrateDecomposition(fraction, search, options) {
 function createTechnique({ minDegree, maxDegree, allowsRadicals }) {
   return (integrand, search) => {
     const fraction = matchRationalFunction(integrand, search.variable);
-    if (!fraction?.isProper || fraction.degree < minDegree || fraction.degree > maxDegree)
-      return null;
+    if (!fraction?.isProper) return null;
+    if (fraction.degree < minDegree || fraction.degree > maxDegree) return null;
     return integrateDecomposition(fraction, search, { allowsRadicals });
   };
 }

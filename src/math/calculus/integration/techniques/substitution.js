@@ -73,7 +73,7 @@ function isUsefulLinearSubstitution({ definition, newVariable, transformed, solu
   return !isPolynomial(power, newVariable) || getDegreeBound(power, newVariable) > maxExponent;
 }
 
-/** Returns the derivative of `definition` in a form whose factors an integrand is likely to have. */
+/** Returns the derivative of `definition` with the factors that an integrand would have. */
 function differentiateDefinition(definition, variable) {
   const derivative = differentiateExpression(definition, variable);
   const isCompound =

@@ -9,7 +9,7 @@ import { isExponentialOrSinusoid } from '../integrandShapes.js';
 const MIN_DEGREE = 3;
 const MAX_DEGREE = 20;
 
-/** Integrates a polynomial times eᵃˣ, sin ax and the like by repeated parts, laid out as a table. */
+/** Integrates a polynomial times eᵃˣ, sin ax and the like by a table of repeated parts. */
 export function applyTabularParts(integrand, search) {
   const { variable } = search;
   const integratedFactor = getFactors(integrand).find((factor) =>

@@ -11,16 +11,7 @@ import {
   createSum,
 } from '../../../expression/constructors.js';
 import { createCall } from '../../../expression/functionCalls.js';
-import {
-  HALF,
-  ZERO,
-  areEqual,
-  collectNodes,
-  getBase,
-  getExponent,
-  isCallTo,
-  isRationalNode,
-} from '../../../expression/nodes.js';
+import { HALF, ZERO, areEqual, collectNodes, isCallTo } from '../../../expression/nodes.js';
 import { replaceNodes } from '../../../expression/transform.js';
 import { getCoefficientsOfDegree } from '../../../polynomial/getCoefficients.js';
 import { combineFractions } from '../../../simplification/combineFractions.js';
@@ -34,6 +25,7 @@ import {
 import { differentiateExpression } from '../../differentiation/findDerivative.js';
 import { findQuadraticRadicand, isFunctionOf, isLinear } from '../integrandShapes.js';
 import { applyIdentities } from '../ruleRecords.js';
+import { replaceKernel } from '../substitution/kernels.js';
 
 /** Returns the substituted function and the sides of its reference triangle, or null. */
 function selectTriangle({ variableSide, constantSide, root }, leadingSign, constantSign) {
@@ -71,21 +63,8 @@ function listTriangleValues(expression, { angle, triangle, ratio }) {
   return [[angle, createCall(`a${triangle.name}`, argument)], ...values];
 }
 
-function transformIntegrand(
-  integrand,
-  { variable, angle, radicand, rootValue, inverse, inverseCall },
-) {
-  return replaceNodes(integrand, (node) => {
-    if (areEqual(node, variable)) return inverse;
-    if (inverseCall && areEqual(node, inverseCall)) return angle;
-    const exponent = getExponent(node);
-    if (!areEqual(getBase(node), radicand) || !isRationalNode(exponent)) return null;
-    return createPower(rootValue, exponent.value.mul(2));
-  });
-}
-
-function substituteAngle(integrand, search, radicand) {
-  const { variable } = search;
+/** Returns the parts of the substitution that removes √`radicand`, or null if there is none. */
+function createSubstitution(radicand, { variable, createVariable }) {
   const [c, b, a] = getCoefficientsOfDegree(radicand, variable, 2) ?? [];
   if (!a || !areEqual(b, ZERO)) return null;
   const [slope, constantSide] = [a, c].map((value) => createSquareRoot(createAbsoluteValue(value)));
@@ -94,29 +73,43 @@ function substituteAngle(integrand, search, radicand) {
   const triangle = selectTriangle(sides, getConstantSign(a), getConstantSign(c));
   if (!triangle) return null;
 
-  const angle = search.createVariable('angle');
+  const angle = createVariable('angle');
   const call = createCall(triangle.name, angle);
-  const ratio = createQuotient(sides.variableSide, constantSide);
-  const inverse = createProduct(createQuotient(constantSide, slope), call);
+  return {
+    angle,
+    triangle,
+    ratio: createQuotient(sides.variableSide, constantSide),
+    inverse: createProduct(createQuotient(constantSide, slope), call),
+    rootIdentity: [root, createProduct(constantSide, createPartner(call))],
+  };
+}
+
+function transformIntegrand(
+  integrand,
+  variable,
+  { angle, triangle, ratio, inverse, rootIdentity },
+) {
+  // For negative x, arcsec is in the second quadrant and θ in the third, so they differ.
+  const angleIdentities =
+    triangle.name === 'sec' ? [] : [[createCall(`a${triangle.name}`, ratio), angle]];
+  return applyIdentities(replaceKernel(integrand, ...rootIdentity), [
+    ...angleIdentities,
+    [variable, inverse],
+  ]);
+}
+
+function substituteAngle(integrand, search, radicand) {
+  const substitution = createSubstitution(radicand, search);
+  if (!substitution) return null;
+  const { angle, triangle, inverse, rootIdentity } = substitution;
   const inverseDerivative = differentiateExpression(inverse, angle);
-  const rootValue = createProduct(constantSide, createPartner(call));
-  const inverseCall = triangle.name === 'sec' ? null : createCall(`a${triangle.name}`, ratio);
-  const substituted = transformIntegrand(integrand, {
-    variable,
-    angle,
-    radicand,
-    rootValue,
-    inverse,
-    inverseCall,
-  });
-  const child = search.integrate(
-    combineFractions(createProduct(substituted, inverseDerivative)),
-    angle,
-  );
+  const substituted = transformIntegrand(integrand, search.variable, substitution);
+  const transformed = combineFractions(createProduct(substituted, inverseDerivative));
+  const child = search.integrate(transformed, angle);
   if (!child) return null;
 
   const singleAngleForm = convertToSingleAngle(child.antiderivative, angle);
-  const triangleValues = listTriangleValues(singleAngleForm, { angle, triangle, ratio });
+  const triangleValues = listTriangleValues(singleAngleForm, substitution);
   return {
     name: 'trigonometricSubstitution',
     antiderivative: applyIdentities(singleAngleForm, triangleValues),
@@ -125,7 +118,7 @@ function substituteAngle(integrand, search, radicand) {
     newVariable: angle,
     inverse,
     inverseDerivative,
-    rootIdentity: [root, rootValue],
+    rootIdentity,
     singleAngleForm,
     triangleValues,
   };
