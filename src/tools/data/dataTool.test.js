@@ -172,13 +172,24 @@ describe('messages', () => {
   });
 
   test.each([
-    ['1 234.5\n1 236.5', 'Spaces separate values. If “1 234.5” is one number, remove its space.'],
+    ['1 234.5', 'Spaces separate values. If “1 234.5” is one number, remove its space.'],
     ['987\n1.520', '“1.520” was read as a decimal. If points mark thousands, remove them.'],
     ['1/4, 2', '“1/4” was read as 0.25.'],
     ['5 mm', 'The data says “mm” and Unit says “cm”. Nothing was converted.'],
   ])('notes how %j was read', (text, expected) => {
     expect(analyzeText(text, { unit: 'cm' }).feedback.notes).toEqual([expected]);
   });
+
+  test('asks about a column whose spaces could group thousands', () => {
+    expect(analyzeText('1 234,5\n1 236,5').errors.valuesText).toMatch(/^Is “1 234,5” one number\?/);
+  });
+
+  test.each(['2024 lab run\n5.2\n5.1\n5.3', '1\t2\t3\n5.2\t5.1\t5.3'])(
+    'leaves the first line of %j out of the mean',
+    (text) => {
+      expect(analyzeText(text).summary).toBe('mean 5.20, n = 3');
+    },
+  );
 
   test('marks a half-typed last value as unfinished', () => {
     expect(analyzeText('5.2, −').feedback.endsUnfinished).toBe(true);

@@ -59,6 +59,8 @@ const ERROR_DESCRIBERS = {
   noValues: () => 'No numbers found. Enter values such as 5.2, 5.1, 5.3.',
   mixedUnits: ({ units }) =>
     `The values have different units: ${formatList(units, MAX_NAMED_UNIT_COUNT, quoteText)}. Convert them to one unit.`,
+  ambiguousSpace: ({ text }) =>
+    `Is ${quoteText(text)} one number? If so, remove its space. If not, separate the values with semicolons.`,
   ambiguousPoint: ({ text, lineNumber }) =>
     `${quoteText(text)} on line ${lineNumber} has a point, but other values have a decimal comma. Remove the point, or change it to a comma.`,
   ambiguousComma: (error, { comma }) => askCommaRole(comma),

@@ -20,6 +20,7 @@ const LABEL_START_PATTERN = new RegExp(
 const MISSING_VALUE_PATTERN = new RegExp(`[\\s,;|"]${MISSING_VALUE_SOURCE}`, 'i');
 const DELIMITED_NUMBER_PATTERN = /[\t;,|] ?"?-?\d/;
 const NAMED_NUMBER_PATTERN = /^\D+[:=]/;
+const INTEGER_AND_WORDS_PATTERN = /^\s*\d+ [a-z]+ [a-z]{2}/i;
 const EMPTY_CELL_PATTERN = /[\t;,](?:[\t;,]|$)/;
 
 const getDelimiters = ({ text }) => text.replace(/"[^"]*"|[^\t;,|]/g, '');
@@ -119,11 +120,25 @@ function followsLabelledRows(lines, index) {
   );
 }
 
+/** True for a first line such as `2024 lab run`, above lines that hold only numbers. */
+function isNumberedTitle([firstLine, ...otherLines]) {
+  const numberLines = otherLines.filter(startsWithNumber);
+  return (
+    INTEGER_AND_WORDS_PATTERN.test(firstLine.text) &&
+    numberLines.length > 1 &&
+    numberLines.every((line) => countTokens(line).wordCount === 0)
+  );
+}
+
 /**
  * Divides lines into the `headingLines` above the data, the `dataLines`, and the `excludedLines`
  * whose numbers are not measurements, such as a row of totals. Each of those has a `reason`.
  */
 export function classifyLines(lines) {
+  if (isNumberedTitle(lines.slice(0, MAX_HEADING_LINE_COUNT))) {
+    const sections = classifyLines(lines.slice(1));
+    return { ...sections, headingLines: [lines[0], ...sections.headingLines] };
+  }
   const firstDataIndex = lines.findIndex((line) => startsWithNumber(line) && hasNumber(line));
   if (firstDataIndex === -1 || followsLabelledRows(lines, firstDataIndex)) {
     return classifyLabelledLines(lines);

@@ -18,6 +18,15 @@ export function findSpacedNumber(dataLines, table) {
     .find(Boolean);
 }
 
+/** True if each of several lines is one number, provided that its spaces group thousands. */
+export function isColumnOfSpacedNumbers(dataLines) {
+  const isSingleNumber = (text) =>
+    !text.includes(' ') || SPACED_NUMBER_PATTERN.exec(text)?.[1] === text;
+  return (
+    dataLines.length > 1 && sampleItems(dataLines).every(({ text }) => isSingleNumber(text.trim()))
+  );
+}
+
 /** Returns `1.520` from values such as 987, 1.520 and 1.498, where a point may mark thousands. */
 export function findPointGroupedNumber(values) {
   const texts = sampleItems(values).map(({ decimalText = '' }) => decimalText);

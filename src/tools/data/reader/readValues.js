@@ -2,7 +2,11 @@ import { MAX_ENTRY_COUNT, MAX_TEXT_SIZE, MAX_VALUE_COUNT } from '../dataLimits.j
 import { chooseColumn } from './chooseColumn.js';
 import { chooseCommaRole } from './chooseCommaRole.js';
 import { classifyLines } from './classifyLines.js';
-import { findPointGroupedNumber, findSpacedNumber } from './findDoubtfulNumbers.js';
+import {
+  findPointGroupedNumber,
+  findSpacedNumber,
+  isColumnOfSpacedNumbers,
+} from './findDoubtfulNumbers.js';
 import { findNameUnit } from './findHeader.js';
 import { findTable } from './findTable.js';
 import { normalizeValuesText } from './normalizeValuesText.js';
@@ -11,7 +15,7 @@ import { selectTableCells, selectTokens } from './selectCells.js';
 import { splitLines } from './splitLines.js';
 import { transposeRows } from './transposeRows.js';
 
-const createFailure = (code) => ({ values: [], skipped: [], error: { code } });
+const createFailure = (code, details) => ({ values: [], skipped: [], error: { code, ...details } });
 
 /** Returns the `cells` to read, their `name`, and the `titleLines` above any header. */
 function selectData({ headingLines, dataLines }, table, commaRole, chosenColumn) {
@@ -39,6 +43,11 @@ function readSections(sections, comma, chosenColumn) {
   );
   if (cells.length > MAX_ENTRY_COUNT) return { ...createFailure('tooManyEntries'), columns };
 
+  const spacedNumber = findSpacedNumber(sections.dataLines, table);
+  if (spacedNumber && isColumnOfSpacedNumbers(sections.dataLines)) {
+    return createFailure('ambiguousSpace', { text: spacedNumber });
+  }
+
   const { values, unit, skipped, convertedCell, error } = readCells(cells, comma.role);
   const titles = titleLines.map((line) => ({ ...line, reason: 'heading' }));
   return {
@@ -49,7 +58,7 @@ function readSections(sections, comma, chosenColumn) {
     ),
     columns,
     convertedCell,
-    spacedNumber: findSpacedNumber(sections.dataLines, table),
+    spacedNumber,
     pointGroupedNumber: comma.role === 'separator' ? findPointGroupedNumber(values) : undefined,
     error: error ?? checkValueCount(values.length),
   };

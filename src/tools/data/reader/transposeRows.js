@@ -15,6 +15,18 @@ function isIndexRow([name, ...cells]) {
   return [0, 1].includes(numbers[0]) && isAxisSequence(numbers);
 }
 
+/** True for `1 2 3` above `5.2 5.1 5.3`, whose rows have no names. */
+function isCounterAboveDecimals([firstRow, ...otherRows]) {
+  const isCounter = firstRow.length > 2 && firstRow.every((text, index) => text === `${index + 1}`);
+  return isCounter && otherRows.every((cells) => cells.every((text) => /\d[.,]\d/.test(text)));
+}
+
+function isSidewaysTable(rows) {
+  if (rows.some((cells) => cells.length !== rows[0].length)) return false;
+  const hasNames = isIndexRow(rows[0]) && !rows.some(([name]) => isNumberLike(name));
+  return hasNames || isCounterAboveDecimals(rows);
+}
+
 /**
  * Lab handouts often lay a table on its side: `Trial 1 2 3` above `g 5.2 5.1 5.3`. Returns such
  * lines as an upright tab-separated table, and any other lines unchanged.
@@ -27,10 +39,11 @@ export function transposeRows(lines) {
     const { text } = lines[startIndex];
     const delimiter =
       ['\t', ';', ','].find((character) => text.includes(character)) ?? ANY_SEPARATOR;
-    if (!isIndexRow(splitNames(lines[startIndex], delimiter))) continue;
+    const firstRow = splitNames(lines[startIndex], delimiter);
+    if (!isSidewaysTable([firstRow])) continue;
 
     const rows = lines.slice(startIndex).map((line) => splitNames(line, delimiter));
-    if (rows.some((cells) => cells.length !== rows[0].length || isNumberLike(cells[0]))) continue;
+    if (!isSidewaysTable(rows)) continue;
     const { lineNumber } = lines[startIndex + 1];
     const uprightLines = transpose(rows).map((cells) => ({ text: cells.join('\t'), lineNumber }));
     return [...lines.slice(0, startIndex), ...uprightLines];
