@@ -14,6 +14,12 @@ export function markRounded(latex, values, format) {
   return isExact ? latex : ROUNDED_PREFIX + latex;
 }
 
+/** Returns `combine(sides)`, with the ≈ of any rounded side moved to the front of the result. */
+export function combineSides(sides, combine) {
+  const latex = combine(sides.map(removePrefix));
+  return sides.some(isRounded) ? ROUNDED_PREFIX + latex : latex;
+}
+
 /** Joins sides with =, and with ≈ from the first rounded one on. A repeated side is dropped. */
 export function formatDerivation(leftSide, ...sides) {
   return sides.reduce((latex, side, index) => {

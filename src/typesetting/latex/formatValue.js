@@ -2,6 +2,7 @@
 // number, which always counts as approximate. A `format` is `{ decimals, useDecimals }`.
 import { approximateConstant } from '../../math/expression/approximateConstant.js';
 import { createNegation } from '../../math/expression/constructors.js';
+import { estimateConstant } from '../../math/expression/estimateConstant.js';
 import {
   containsNode,
   convertToNode,
@@ -22,11 +23,20 @@ import {
   formatScientific,
   isReadableRational,
 } from './formatRational.js';
-import { joinFactors, joinTerms } from './latexHelpers.js';
+import { bracketOperand, formatRaised, joinFactors, joinTerms } from './latexHelpers.js';
 
 const DOUBLE_DIGIT_COUNT = 14;
 const GUARD_DIGIT_COUNT = 5;
 const MAX_READABLE_KEY_LENGTH = 200;
+const MAX_ESTIMATE_RELATIVE_ERROR = 1e-7;
+
+/** Returns the nonzero decimal that both ends of an irrational's error bound round to, or null. */
+function roundEstimate(node, decimals) {
+  const { value, error } = estimateConstant(node);
+  if (!(error < Math.abs(value) * MAX_ESTIMATE_RELATIVE_ERROR)) return null;
+  const text = (value - error).toFixed(decimals);
+  return text === (value + error).toFixed(decimals) && Number(text) !== 0 ? text : null;
+}
 
 /** Returns a rational with enough correct digits, and how many integer digits may be shown. */
 function approximateValue(value, decimals) {
@@ -37,8 +47,8 @@ function approximateValue(value, decimals) {
   const node = convertToNode(value);
   const isExact = isRationalNode(node);
   let rational = approximateConstant(node, decimals + GUARD_DIGIT_COUNT);
-  if (!isExact && rational.abs().gte(10)) {
-    const exponent = Math.min(getDecimalExponent(rational), MAX_INTEGER_DIGIT_COUNT);
+  const exponent = isExact || rational.n === 0n ? 0 : getDecimalExponent(rational);
+  if (exponent > 0 && exponent <= MAX_INTEGER_DIGIT_COUNT) {
     rational = approximateConstant(node, exponent + decimals + GUARD_DIGIT_COUNT);
   }
   return { rational, isExact, maxIntegerDigitCount: MAX_INTEGER_DIGIT_COUNT };
@@ -49,6 +59,10 @@ function approximateValue(value, decimals) {
  * too long, is in scientific notation. Returns its `latex`, and `isExact` if nothing was rounded.
  */
 export function roundValue(value, decimals) {
+  const isIrrationalNode = value.isConstant && !isRationalNode(value);
+  const estimate = isIrrationalNode ? roundEstimate(value, decimals) : null;
+  if (estimate !== null) return { latex: estimate, isExact: false };
+
   const { rational, isExact, maxIntegerDigitCount } = approximateValue(value, decimals);
   const sign = rational.s < 0n ? '-' : '';
   const fixed = roundMagnitude(rational, decimals);
@@ -86,15 +100,12 @@ export function formatValue(value, format) {
 
 /** formatValue for a factor or a subtrahend: bracketed if it is negative or a sum. */
 export function formatOperand(value, format) {
-  const latex = formatValue(value, format);
-  const needsBrackets = latex.startsWith('-') || latex.includes('\\times') || value.type === 'sum';
-  return needsBrackets ? `(${latex})` : latex;
+  return bracketOperand(formatValue(value, format));
 }
 
 /** formatValue raised to the LaTeX `exponent`: `3^2`, `(-5)^2`. */
 export function formatRaisedValue(value, exponent, format) {
-  const latex = formatValue(value, format);
-  return /^[\d.]+$/.test(latex) ? `${latex}^{${exponent}}` : `(${latex})^{${exponent}}`;
+  return formatRaised(formatValue(value, format), exponent);
 }
 
 /** The exact form, then the decimal where that adds something: `2`, `8/3 ≈ 2.67` or `≈ 9.79`. */

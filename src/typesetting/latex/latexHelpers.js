@@ -6,6 +6,8 @@ const FUNCTION_DELIMITERS = {
   floor: ['\\lfloor', '\\rfloor'],
   ceil: ['\\lceil', '\\rceil'],
 };
+const INNERMOST_GROUP_PATTERN = /\{[^{}]*\}|\([^()]*\)/g;
+const ATOM_PATTERN = /^([\d.]+|[a-z]|\\pi ?)$/;
 
 export function formatSymbolName(name) {
   return SYMBOL_COMMANDS[name] ?? name;
@@ -26,6 +28,25 @@ export function formatDelimitedCall(name, argument) {
 
 export function formatFraction(numerator, denominator) {
   return `\\frac{${numerator}}{${denominator}}`;
+}
+
+export function formatTuple(parts) {
+  return `(${parts.join(', ')})`;
+}
+
+function removeGroups(latex) {
+  const outerLatex = latex.replace(INNERMOST_GROUP_PATTERN, '');
+  return outerLatex === latex ? latex : removeGroups(outerLatex);
+}
+
+/** Brackets a factor or a subtrahend that is negative, a sum or in scientific notation. */
+export function bracketOperand(latex) {
+  return /[+-]|\\times/.test(removeGroups(latex)) ? `(${latex})` : latex;
+}
+
+/** Raises `base` to `exponent`, in brackets unless it is a plain number or a letter. */
+export function formatRaised(base, exponent) {
+  return `${ATOM_PATTERN.test(base) ? base : `(${base})`}^{${exponent}}`;
 }
 
 /** Adds terms, and subtracts those that start with a minus sign. No terms give 0. */
