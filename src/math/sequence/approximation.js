@@ -2,6 +2,7 @@
 // bounds `lower` and `upper` are not limited to the range of doubles.
 import { approximateConstant } from '../expression/approximateConstant.js';
 import { BigNumber } from '../mathjs.js';
+import { convertToBigNumber } from '../numbers/convertToBigNumber.js';
 
 const COMPARISON_DIGIT_COUNT = 4;
 
@@ -14,9 +15,8 @@ export function isApproximation(value) {
 }
 
 /** Converts a constant node to an instance of `Decimal`, with `digitCount` correct digits. */
-export function convertToBigNumber(node, digitCount, Decimal = BigNumber) {
-  const { s: sign, n: numerator, d: denominator } = approximateConstant(node, digitCount);
-  return new Decimal(String(sign * numerator)).div(String(denominator));
+export function evaluateAsBigNumber(node, digitCount, Decimal = BigNumber) {
+  return convertToBigNumber(approximateConstant(node, digitCount), Decimal);
 }
 
 export function containsZero({ lower, upper }) {
@@ -24,7 +24,7 @@ export function containsZero({ lower, upper }) {
 }
 
 function estimateValue(value) {
-  if (!isApproximation(value)) return convertToBigNumber(value, COMPARISON_DIGIT_COUNT);
+  if (!isApproximation(value)) return evaluateAsBigNumber(value, COMPARISON_DIGIT_COUNT);
   return containsZero(value) ? new BigNumber(0) : value.lower;
 }
 

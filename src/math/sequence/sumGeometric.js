@@ -14,7 +14,7 @@ import { ZERO } from '../expression/nodes.js';
 import { computeWithinLimit } from '../expression/workLimit.js';
 import { MathError } from '../MathError.js';
 import { BigNumber } from '../mathjs.js';
-import { convertToBigNumber, createApproximation } from './approximation.js';
+import { evaluateAsBigNumber, createApproximation } from './approximation.js';
 
 // An exact power longer than this is too long to show, and slow to reduce to lowest terms.
 const MAX_EXACT_POWER_LENGTH = 400;
@@ -34,14 +34,18 @@ function computeFromExactPower(ratio, exponent, compute) {
 
 /** Simplifying shortens 1/(√2 − 1), but it would split (π² − 1)/(π − 1) into two fractions. */
 function divideCompactly(dividend, divisor) {
-  const quotient = createQuotient(dividend, divisor);
+  const sign = getConstantSign(divisor);
+  const quotient = createQuotient(
+    multiplyConstants(sign, dividend),
+    multiplyConstants(sign, divisor),
+  );
   const simplified = simplifyConstant(quotient);
   return simplified.key.length <= quotient.key.length ? simplified : quotient;
 }
 
 /** Returns `(node) => BigNumber`, with enough digits for 1 − rⁿ where |r| is close to 1. */
 function createConverter(ratio) {
-  const distanceFromOne = convertToBigNumber(createDifference(createAbsoluteValue(ratio), 1), 1);
+  const distanceFromOne = evaluateAsBigNumber(createDifference(createAbsoluteValue(ratio), 1), 1);
   const cancelledDigitCount = Math.max(0, -distanceFromOne.e);
   if (cancelledDigitCount > MAX_CANCELLED_DIGIT_COUNT) {
     throw new MathError('limitExceeded', `1 − ratio^n cancels ${cancelledDigitCount} digits`);
@@ -49,7 +53,7 @@ function createConverter(ratio) {
   // Truncation keeps a sum such as 0.125 − 10⁻⁷⁰⁰⁰ below the tie, so that it rounds to 0.12.
   const precision = DIGIT_COUNT + cancelledDigitCount;
   const Decimal = BigNumber.clone({ precision, rounding: BigNumber.ROUND_DOWN });
-  return (node) => convertToBigNumber(node, precision, Decimal);
+  return (node) => evaluateAsBigNumber(node, precision, Decimal);
 }
 
 function computeTerm({ firstTerm, commonRatio }, offset) {
@@ -65,20 +69,26 @@ function computeTerm({ firstTerm, commonRatio }, offset) {
 
 function applySumFormula({ firstTerm, commonRatio, termCount }, denominator, limit) {
   const exactParts = computeFromExactPower(commonRatio, termCount, (power) => {
-    const numerator = multiplyConstants(firstTerm, createDifference(1, power));
-    return { sum: divideCompactly(numerator, denominator), power };
+    const powerComplement = createDifference(1, power);
+    const numerator = multiplyConstants(firstTerm, powerComplement);
+    return { sum: divideCompactly(numerator, denominator), power, powerComplement };
   });
   if (exactParts) return exactParts;
   if (getConstantSign(firstTerm) === 0) return { sum: ZERO };
 
   const convertNode = createConverter(commonRatio);
   const power = convertNode(commonRatio).pow(termCount);
-  return { sum: createApproximation(power.neg().plus(1).times(convertNode(limit))) };
+  const powerComplement = power.neg().plus(1);
+  return {
+    sum: createApproximation(powerComplement.times(convertNode(limit))),
+    power: createApproximation(power),
+    powerComplement: createApproximation(powerComplement),
+  };
 }
 
 /**
- * Applies Sₙ = a₁(1 − rⁿ)/(1 − r), or n · a₁ if `hasUnitRatio`. `sum` and `lastTerm` are constant
- * nodes or approximations. `power` is rⁿ where that is exact, and `infiniteSum` needs |r| < 1.
+ * Applies Sₙ = a₁(1 − rⁿ)/(1 − r), or n · a₁ if `hasUnitRatio`. `sum`, `lastTerm`, the `power` rⁿ
+ * and the `powerComplement` 1 − rⁿ are constant nodes or approximations. `infiniteSum` needs |r| < 1.
  */
 export function sumGeometric(sequence) {
   const { firstTerm, commonRatio, termCount } = sequence;

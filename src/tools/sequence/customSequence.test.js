@@ -122,6 +122,15 @@ describe('a formula', () => {
     ]);
   });
 
+  test('brackets a term that is a sum', () => {
+    const { steps } = runFormula('√(k+1)-√k', 2, 3).explanation;
+    expect(formatPlainText(steps[1].expr)).toBe('S₂ = (√3 − √2) + (2 − √3)');
+  });
+
+  test('does not work out terms that are the indices themselves', () => {
+    expect(runFormula('k', 1, 5).explanation.steps).toHaveLength(2);
+  });
+
   test('also sums a polynomial with the standard sums', () => {
     const { steps } = runFormula('k^3+2k^2-3k+1', 3, 20).explanation.methods[1];
     expect(formatPlainText(steps[steps.length - 1].expr)).toBe(

@@ -9,7 +9,7 @@ function createSteps({ firstTerm, commonDifference, termCount: n }, result, form
   const markInputs = (latex) => markRounded(latex, [firstTerm, commonDifference], format);
   const product = `${formatValue(pairCount, format)} \\cdot ${formatOperand(endTermSum, format)}`;
 
-  return [
+  const sumSteps = [
     {
       text: 'Use the sum of an arithmetic sequence.',
       expr: 'S_n = \\frac{n}{2}[2a_1 + (n - 1)d]',
@@ -22,13 +22,17 @@ function createSteps({ firstTerm, commonDifference, termCount: n }, result, form
       ),
     },
     {
-      text: 'Simplify.',
+      text: 'Work out the bracket, then multiply.',
       expr: formatDerivation(
         `S_{${n}}`,
         markRounded(product, [endTermSum], format),
         formatResult(sum, format),
       ),
     },
+  ];
+  if (n === 1) return sumSteps;
+  return [
+    ...sumSteps,
     {
       text: 'For the nth term, add n − 1 differences to the first term.',
       expr: formatDerivation(

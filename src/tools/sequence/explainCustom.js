@@ -1,6 +1,6 @@
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
-import { formatDerivation } from '../../typesetting/latex/formatDerivation.js';
-import { joinTerms } from '../../typesetting/latex/latexHelpers.js';
+import { combineSides, formatDerivation } from '../../typesetting/latex/formatDerivation.js';
+import { bracketOperand, joinTerms } from '../../typesetting/latex/latexHelpers.js';
 import { createPowerSumSteps } from './powerSumSteps.js';
 import {
   ELLIPSIS,
@@ -22,28 +22,30 @@ function abbreviateTerms(termCount, maxCount, formatAtOffset) {
   return isAbbreviated ? [...leadingTerms, ELLIPSIS, formatAtOffset(termCount - 1)] : leadingTerms;
 }
 
-function formatTermValues({ termCount }, { firstTerms, lastTerm }, format) {
+function formatTermValues({ termCount }, { firstTerms, lastTerm }, formatValue) {
   return abbreviateTerms(termCount, MAX_LISTED_TERM_COUNT, (offset) =>
-    formatTerm(firstTerms[offset] ?? lastTerm, format),
+    formatValue(firstTerms[offset] ?? lastTerm),
   );
 }
 
-/** Adds formatted terms. The ≈ of any rounded term moves to the front of the sum. */
-function formatAddition(terms) {
-  const bareTerms = terms.map((term) => term.replace('\\approx ', ''));
-  const isRounded = terms.some((term, index) => term !== bareTerms[index]);
-  return (isRounded ? '\\approx ' : '') + joinTerms(bareTerms);
+/** A term that is itself a sum is bracketed, so that each term can be told from the next. */
+function formatAddition(problem, result, format) {
+  const addends = formatTermValues(problem, result, (term) => {
+    const side = formatTerm(term, format);
+    return term.type === 'sum' ? combineSides([side], ([latex]) => bracketOperand(latex)) : side;
+  });
+  return combineSides(addends, joinTerms);
 }
 
-function createAdditionSteps(text, problem, result, format) {
-  const leftSide = `S_{${problem.termCount}}`;
-  const addition = formatAddition(formatTermValues(problem, result, format));
-  const total = formatDerivation(leftSide, formatSequenceResult(result.sum, format));
-  if (problem.termCount === 1) return [{ text: 'The sum of one term is that term.', expr: total }];
-  return [
-    { text, expr: formatDerivation(leftSide, addition) },
-    { text: `Add the ${formatTermCount(problem.termCount)}.`, expr: total },
-  ];
+/** `sides` come between Sₙ and its value. */
+function createTotalStep({ termCount }, { sum }, sides, format) {
+  return {
+    text:
+      termCount === 1
+        ? 'The sum of one term is that term.'
+        : `Add the ${formatTermCount(termCount)}.`,
+    expr: formatDerivation(`S_{${termCount}}`, ...sides, formatSequenceResult(sum, format)),
+  };
 }
 
 /** Returns a copy of a syntax tree with the integer `index` for each `variable`. */
@@ -60,11 +62,17 @@ function substituteIndex(syntax, variable, index) {
 }
 
 export function explainList(problem, result, format) {
-  const terms = formatTermValues(problem, result, format).join(', ');
-  const steps = [
-    { text: 'The sum is all the terms added together.', expr: 'S_n = a_1 + a_2 + \\ldots + a_n' },
-    ...createAdditionSteps('Put in your terms.', problem, result, format),
-  ];
+  const terms = formatTermValues(problem, result, (term) => formatTerm(term, format)).join(', ');
+  const steps =
+    problem.termCount === 1
+      ? [createTotalStep(problem, result, [], format)]
+      : [
+          {
+            text: 'The sum is all the terms added together.',
+            expr: 'S_n = a_1 + a_2 + \\ldots + a_n',
+          },
+          createTotalStep(problem, result, [formatAddition(problem, result, format)], format),
+        ];
   return { title: `Sum of ${formatPlainText(terms)}`, explanation: { steps } };
 }
 
@@ -74,12 +82,18 @@ export function explainFormula(problem, result, format) {
   const substitutions = abbreviateTerms(termCount, MAX_SUBSTITUTED_TERM_COUNT, (offset) =>
     formatSummand(substituteIndex(syntax, variable, firstIndex + offset)),
   );
+  const termStep = {
+    text: 'Work out each term.',
+    expr: formatDerivation(`S_{${termCount}}`, formatAddition(problem, result, format)),
+  };
+  const needsTermStep = termCount > 1 && !['number', 'symbol'].includes(syntax.type);
   const steps = [
     {
       text: 'Put each index into the formula.',
       expr: `${summation} = ${substitutions.join(' + ')}`,
     },
-    ...createAdditionSteps('Work out each term.', problem, result, format),
+    ...(needsTermStep ? [termStep] : []),
+    createTotalStep(problem, result, [], format),
   ];
   const powerSumSteps = createPowerSumSteps(problem, result, format);
   const methods = powerSumSteps

@@ -1,29 +1,19 @@
 import { simplifyConstant } from '../../math/expression/constantArithmetic.js';
 import { isRationalNode } from '../../math/expression/nodes.js';
 import { MathError } from '../../math/MathError.js';
-import { normalizeSigns } from '../../math/parser/normalizeText.js';
 import { ParseError } from '../../math/parser/ParseError.js';
 import { parseExpression } from '../../math/parser/parseExpression.js';
 import { convertToRatio } from '../../math/sequence/ratios.js';
 import { describeError } from '../shared/describeError.js';
+import { splitTerms } from './splitTerms.js';
 import { MAX_TERM_COUNT, formatCount } from './termCounts.js';
 
 const FIELD_NAME = 'termsText';
 const MAX_EXPRESSION_COUNT = 200;
 const MAX_QUOTE_LENGTH = 20;
-const SEPARATOR_PATTERN = /[,;\n\r\t]/;
 const DECIMAL_PATTERN = /^([+-]?(?=\.?\d)\d{0,30})(?:\.(\d{0,30}))?(?:(?:e|×10\^)([+-]?\d\d?))?$/i;
 const FRACTION_PATTERN = /^(-?\d{1,30})\/([1-9]\d{0,29})$/;
 const ELLIPSIS_PATTERN = /…|\.\.\./;
-
-/** Spaces separate terms only in a list with no other separator, so `1 1/2, 2` has two terms. */
-function splitTerms(text) {
-  const trimmedText = normalizeSigns(text).trim();
-  return trimmedText
-    .split(SEPARATOR_PATTERN.test(trimmedText) ? SEPARATOR_PATTERN : ' ')
-    .map((termText) => termText.trim())
-    .filter(Boolean);
-}
 
 /** Reads a decimal or a fraction as a ratio, about 100 times faster than parseExpression. */
 function parsePlainTerm(text) {

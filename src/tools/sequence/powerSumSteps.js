@@ -16,7 +16,7 @@ import { formatSequenceResult, formatSigma, formatSummation } from './sequenceNo
 const POWER_SUMS = [
   { text: 'Adding 1 for each term gives the number of terms.', computeSum: (n) => n },
   {
-    text: 'Use the sum of the first N whole numbers.',
+    text: 'Use the sum of the first N positive integers.',
     computeSum: (n) => (n * (n + 1n)) / 2n,
     formatSum: (n) => `\\frac{${n}(${n} + 1)}{2}`,
   },
@@ -42,6 +42,12 @@ function computePowerSum({ firstIndex, lastIndex }, degree) {
   return createNumber(computeSum(BigInt(lastIndex)) - computeSum(BigInt(firstIndex - 1)));
 }
 
+/** The standard sums start at index 1. */
+function describeFirstIndex(firstIndex) {
+  if (firstIndex === 0) return ' The term at index 0 adds nothing.';
+  return firstIndex > 1 ? ' Take away those before the first index.' : '';
+}
+
 function createPowerStep(problem, degree, format) {
   const { variable, firstIndex, lastIndex } = problem;
   const { text, formatSum } = POWER_SUMS[degree];
@@ -53,7 +59,7 @@ function createPowerStep(problem, degree, format) {
   const limits = firstIndex > 1 ? [lastIndex, firstIndex - 1] : [lastIndex];
   const derivation = formatDerivation(leftSide, limits.map(formatSum).join(' - '), total);
   return {
-    text: firstIndex > 1 ? `${text} Take away those before the first index.` : text,
+    text: text + describeFirstIndex(firstIndex),
     expr: `${generalSum} = ${formatSum('N')} \\\\ ${derivation}`,
   };
 }
@@ -69,7 +75,7 @@ function listMonomials({ formula, variable }) {
 
 /** Returns null unless the standard sums of powers apply to the formula and its indices. */
 export function createPowerSumSteps(problem, { sum }, format) {
-  const monomials = problem.firstIndex >= 0 ? listMonomials(problem) : [];
+  const monomials = problem.firstIndex >= 0 && problem.termCount > 1 ? listMonomials(problem) : [];
   const isReadable = monomials.every(({ coefficient }) => formatExact(coefficient, format));
   if (monomials.length === 0 || !isReadable) return null;
 

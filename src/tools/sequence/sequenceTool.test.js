@@ -53,6 +53,10 @@ describe('an arithmetic sequence', () => {
     ]);
   });
 
+  test('has no step for the nth term when n = 1', () => {
+    expect(getStepFormulas(runArithmetic(4, 5, 1)).pop()).toBe('S₁ = 1/2 · 8 = 4');
+  });
+
   test('lists the first eight terms', () => {
     const [firstTerms] = runArithmetic(3, 3, 100).answer.facts;
     expect(formatPlainText(firstTerms.expr)).toBe('3, 6, 9, 12, 15, 18, 21, 24, …');
@@ -99,6 +103,22 @@ describe('a geometric sequence', () => {
     ['above', 9999, 'Sₙ ≈ 0.13'],
   ])('rounds a sum that is 10⁻⁴⁷⁷² %s the tie 0.125', (_, termCount, expected) => {
     expect(runGeometric('1/6', '−1/3', termCount).summary).toBe(expected);
+  });
+
+  test.each([
+    [3, 2, 10, ['2¹⁰ = 1024', 'S₁₀ = 3 · (−1023)/(−1) = 3069']],
+    [1000, 1.05, 20, ['1.05²⁰ ≈ 2.65329771', 'S₂₀ ≈ 1000 · (−1.65329771)/(−0.05) ≈ 33065.95']],
+  ])(
+    'a₁ = %s, r = %s, n = %s works out rⁿ before the sum',
+    (firstTerm, ratio, termCount, expected) => {
+      expect(getStepFormulas(runGeometric(firstTerm, ratio, termCount)).slice(2, 4)).toEqual(
+        expected,
+      );
+    },
+  );
+
+  test('writes an exact sum with a positive denominator', () => {
+    expect(getTiles(runGeometric(1, 'e', 5))['Exact sum']).toBe('(e⁵ − 1)/(e − 1)');
   });
 
   test('shows n · a₁ when r = 1', () => {
