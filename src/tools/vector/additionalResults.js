@@ -2,9 +2,10 @@
 // derivation, and ends with its value.
 import { getConstantSign } from '../../math/expression/approximateConstant.js';
 import { divideConstants } from '../../math/expression/constantArithmetic.js';
-import { ONE } from '../../math/expression/nodes.js';
+import { ONE, ZERO, areEqual } from '../../math/expression/nodes.js';
+import { isZeroVector } from '../../math/vector/vectorAlgebra.js';
 import { formatDerivation } from '../../typesetting/latex/formatDerivation.js';
-import { formatFraction } from '../../typesetting/latex/latexHelpers.js';
+import { formatFraction, formatTuple } from '../../typesetting/latex/latexHelpers.js';
 import { VECTOR_NAMES } from './parseVectorInputs.js';
 import {
   CROSS_PRODUCT,
@@ -16,7 +17,6 @@ import {
   formatNorm,
   formatScalar,
   formatScalarResult,
-  formatTuple,
   formatVectorResult,
   markRoundedScalars,
 } from './vectorNotation.js';
@@ -25,10 +25,20 @@ function describeUndefined(label, vectorName) {
   return { label, undefinedReason: `Undefined (${vectorName} is zero)` };
 }
 
-/** dividend/divisor, followed by the components of `vector` if there are any. */
-function formatQuotient(dividend, divisor, vector, format) {
-  const fraction = formatFraction(formatScalar(dividend, format), formatScalar(divisor, format));
-  const latex = vector.length > 0 ? fraction + formatComponents(vector, format) : fraction;
+function formatQuotient(dividend, divisor, format) {
+  const numerator = formatScalar(dividend, format);
+  const latex = areEqual(divisor, ONE)
+    ? numerator
+    : formatFraction(numerator, formatScalar(divisor, format));
+  return markRoundedScalars(latex, [dividend, divisor], format);
+}
+
+/** dividend/divisor, followed by the components of `vector`. A factor of 1 is left out. */
+function formatMultiple(dividend, divisor, vector, format) {
+  const factor = areEqual(divisor, ONE)
+    ? formatFactor(dividend, format)
+    : formatFraction(formatScalar(dividend, format), formatScalar(divisor, format));
+  const latex = (factor === '1' ? '' : factor) + formatComponents(vector, format);
   return markRoundedScalars(latex, [dividend, divisor, ...vector], format);
 }
 
@@ -68,10 +78,12 @@ function describeUnitVector(name, vector, { length, unitVector }, format) {
   if (!unitVector) return describeUndefined(label, name);
   return {
     label,
-    text: `Divide ${name} by its length to get its unit vector.`,
+    text: areEqual(length, ONE)
+      ? `${name} has length 1, so it is already a unit vector.`
+      : `Divide ${name} by its length to get its unit vector.`,
     sides: [
       `\\hat{${name}}`,
-      formatQuotient(ONE, length, vector, format),
+      formatMultiple(ONE, length, vector, format),
       formatVectorResult(unitVector, format),
     ],
   };
@@ -83,11 +95,13 @@ function describeDirection(name, [x, y], { direction }, format) {
 
   const angle = `\\theta_${name}`;
   const value = formatAngle(direction, format);
-  if (getConstantSign(x) === 0) {
-    const text = `${name} lies on the y-axis. Its direction is measured from the positive x-axis.`;
+  if (getConstantSign(x) === 0 || getConstantSign(y) === 0) {
+    const [axis, component] = getConstantSign(y) === 0 ? ['x', x] : ['y', y];
+    const sign = getConstantSign(component) > 0 ? 'positive' : 'negative';
+    const text = `${name} points along the ${sign} ${axis}-axis, which gives its direction.`;
     return { label, text, sides: [angle, value] };
   }
-  const tangent = formatDerivation(`\\tan ${angle}`, formatQuotient(y, x, [], format));
+  const tangent = formatDerivation(`\\tan ${angle}`, formatQuotient(y, x, format));
   return {
     label,
     text: `For the direction of ${name}, take the angle in its quadrant whose tangent is y over x.`,
@@ -98,13 +112,16 @@ function describeDirection(name, [x, y], { direction }, format) {
 function describeProjections(problem, { dotProduct, projection, v }, format) {
   const label = 'Projection of u onto v';
   if (!projection) return [describeUndefined(label, 'v')];
+  const substitutionSides = areEqual(dotProduct, ZERO)
+    ? []
+    : [formatMultiple(dotProduct, projection.squaredLength, problem.v, format)];
   return [
     {
       label,
       text: 'To project u onto v, multiply v by the dot product over the squared length of v.',
       sides: [
         `${formatFraction(DOT_PRODUCT, `${formatNorm('v')}^2`)} v`,
-        formatQuotient(dotProduct, projection.squaredLength, problem.v, format),
+        ...substitutionSides,
         formatVectorResult(projection.vector, format),
       ],
     },
@@ -113,7 +130,7 @@ function describeProjections(problem, { dotProduct, projection, v }, format) {
       text: 'The component of u along v is the dot product over the length of v.',
       sides: [
         formatFraction(DOT_PRODUCT, formatNorm('v')),
-        formatQuotient(dotProduct, v.length, [], format),
+        formatQuotient(dotProduct, v.length, format),
         formatScalarResult(projection.scalar, format),
       ],
     },
@@ -121,16 +138,17 @@ function describeProjections(problem, { dotProduct, projection, v }, format) {
 }
 
 function describeAreas({ crossProduct, area }, format) {
-  const rootSides = crossProduct.length > 1 ? [formatLengthFormula(crossProduct, format)] : [];
+  const needsRoot = crossProduct.length > 1 && !isZeroVector(crossProduct);
+  const rootSides = needsRoot ? [formatLengthFormula(crossProduct, format)] : [];
   return [
     {
       label: 'Parallelogram area',
-      text: 'The area of the parallelogram on u and v is the size of their cross product.',
+      text: 'The area of the parallelogram with sides u and v is the magnitude of their cross product.',
       sides: [formatNorm(CROSS_PRODUCT), ...rootSides, formatScalarResult(area, format)],
     },
     {
       label: 'Triangle area',
-      text: 'The triangle on u and v is half of the parallelogram.',
+      text: 'The triangle with sides u and v is half of the parallelogram.',
       sides: [
         `\\frac{1}{2} ${formatNorm(CROSS_PRODUCT)}`,
         formatScalarResult(divideConstants(area, 2), format),

@@ -2,6 +2,7 @@ import { getConstantSign } from '../../math/expression/approximateConstant.js';
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import { formatDerivation } from '../../typesetting/latex/formatDerivation.js';
 import { formatLatex } from '../../typesetting/latex/formatLatex.js';
+import { formatTuple } from '../../typesetting/latex/latexHelpers.js';
 import { explainAdditionalResults } from './additionalResults.js';
 import { describeDrawing } from './describeDrawing.js';
 import { VECTOR_NAMES } from './parseVectorInputs.js';
@@ -11,7 +12,6 @@ import {
   DOT_PRODUCT,
   formatAngle,
   formatScalarResult,
-  formatTuple,
   formatVector,
 } from './vectorNotation.js';
 

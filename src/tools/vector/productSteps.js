@@ -1,8 +1,9 @@
 // The steps for the dot product, the cross product, the lengths and the angle.
 import { divideConstants, multiplyConstants } from '../../math/expression/constantArithmetic.js';
+import { ONE, ZERO, areEqual } from '../../math/expression/nodes.js';
 import { CROSS_INDEX_PAIRS, computeDotProduct } from '../../math/vector/vectorAlgebra.js';
 import { formatDerivation } from '../../typesetting/latex/formatDerivation.js';
-import { formatFraction } from '../../typesetting/latex/latexHelpers.js';
+import { formatFraction, formatTuple } from '../../typesetting/latex/latexHelpers.js';
 import { VECTOR_NAMES } from './parseVectorInputs.js';
 import {
   CROSS_PRODUCT,
@@ -13,7 +14,6 @@ import {
   formatNorm,
   formatScalar,
   formatScalarResult,
-  formatTuple,
   formatVectorResult,
   hasSimpleForms,
   markRoundedScalars,
@@ -88,11 +88,19 @@ function createAngleSteps({ dotProduct, angle, u, v }, format) {
     const text = 'A zero vector has no direction, so the angle is undefined.';
     return [{ text, expr: `${formatNorm(u.unitVector ? 'v' : 'u')} = 0` }];
   }
-  const cosine = divideConstants(dotProduct, multiplyConstants(u.length, v.length));
+  if (areEqual(dotProduct, ZERO)) {
+    const text = 'The dot product is 0, so the vectors are perpendicular.';
+    return [{ text, expr: formatDerivation('\\theta', formatAngle(angle, format)) }];
+  }
+  const lengthProduct = multiplyConstants(u.length, v.length);
+  const cosine = divideConstants(dotProduct, lengthProduct);
   const substitution = formatFraction(
     formatScalar(dotProduct, format),
     formatProduct(u.length, v.length, format),
   );
+  const substitutionSides = areEqual(lengthProduct, ONE)
+    ? []
+    : [markRoundedScalars(substitution, [dotProduct, u.length, v.length], format)];
   // The inverse cosine of a rounded cosine would not give the digits that follow it.
   const inverseSides = hasSimpleForms([cosine], format)
     ? [`\\arccos(${formatScalar(cosine, format)})`]
@@ -104,7 +112,7 @@ function createAngleSteps({ dotProduct, angle, u, v }, format) {
       expr: formatDerivation(
         '\\cos \\theta',
         formatFraction(DOT_PRODUCT, `${formatNorm('u')} \\, ${formatNorm('v')}`),
-        markRoundedScalars(substitution, [dotProduct, u.length, v.length], format),
+        ...substitutionSides,
         formatScalarResult(cosine, format),
       ),
     },

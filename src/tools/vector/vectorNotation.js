@@ -1,8 +1,8 @@
-import { estimateConstant } from '../../math/expression/estimateConstant.js';
 import { containsNode, isRationalNode } from '../../math/expression/nodes.js';
 import { convertToDegrees } from '../../math/vector/angles.js';
 import { formatDerivation } from '../../typesetting/latex/formatDerivation.js';
 import { formatExact, formatResult, roundValue } from '../../typesetting/latex/formatValue.js';
+import { bracketOperand, formatRaised, formatTuple } from '../../typesetting/latex/latexHelpers.js';
 
 // The LaTeX of (5√6 − 5√2)/4 is within this length.
 const MAX_IRRATIONAL_LATEX_LENGTH = 48;
@@ -15,10 +15,6 @@ export function formatNorm(latex) {
   return `\\left| ${latex} \\right|`;
 }
 
-export function formatTuple(parts) {
-  return `(${parts.join(', ')})`;
-}
-
 /** Like formatExact, but null for √(25 cos² 40° + 9), and for a radical in a decimal problem. */
 function formatSimpleForm(node, format) {
   if (isRationalNode(node)) return formatExact(node, format);
@@ -28,19 +24,9 @@ function formatSimpleForm(node, format) {
   return isShort ? latex : null;
 }
 
-/** Arbitrary precision takes up to a second for a long expression, so doubles are tried first. */
-function roundScalar(node, decimals) {
-  const { value, error } = estimateConstant(node);
-  if (!isRationalNode(node) && Number.isFinite(value + error)) {
-    const rounded = roundValue(value - error, decimals);
-    if (rounded.latex === roundValue(value + error, decimals).latex) return rounded;
-  }
-  return roundValue(node, decimals);
-}
-
 function createScalarForm(node, format) {
   const latex = formatSimpleForm(node, format);
-  return latex ? { latex, isExact: true, isSimple: true } : roundScalar(node, format.decimals);
+  return latex ? { latex, isExact: true, isSimple: true } : roundValue(node, format.decimals);
 }
 
 // The steps show each component about 20 times. A `format` lasts for one run of the tool.
@@ -68,18 +54,12 @@ export function formatScalar(node, format) {
 }
 
 export function formatFactor(node, format) {
-  const latex = formatScalar(node, format);
-  return /[+-]|\\times/.test(latex) ? `(${latex})` : latex;
-}
-
-function formatSquare(node, format) {
-  const latex = formatScalar(node, format);
-  return /^[\d.]+$/.test(latex) || node.type === 'symbol' ? `${latex}^2` : `(${latex})^2`;
+  return bracketOperand(formatScalar(node, format));
 }
 
 /** √(x² + y² + z²) with the components of `vector`. */
 export function formatLengthFormula(vector, format) {
-  const squares = vector.map((component) => formatSquare(component, format));
+  const squares = vector.map((component) => formatRaised(formatScalar(component, format), 2));
   return markRoundedScalars(`\\sqrt{${squares.join(' + ')}}`, vector, format);
 }
 
@@ -92,8 +72,17 @@ export function formatComponents(vector, format) {
   return formatTuple(vector.map((component) => formatScalar(component, format)));
 }
 
+function formatDecimalVector(vector, format) {
+  const decimals = vector.map((component) => roundValue(component, format.decimals));
+  const latex = formatTuple(decimals.map((decimal) => decimal.latex));
+  return decimals.every(({ isExact }) => isExact) ? latex : `\\approx ${latex}`;
+}
+
+/** One rounded component rounds them all, so that a vector does not mix notations. */
 export function formatVector(vector, format) {
-  return markRoundedScalars(formatComponents(vector, format), vector, format);
+  return hasSimpleForms(vector, format)
+    ? formatComponents(vector, format)
+    : formatDecimalVector(vector, format);
 }
 
 /** formatVector, followed by the decimals if a component is a fraction or irrational. */
@@ -101,10 +90,7 @@ export function formatVectorResult(vector, format) {
   const latex = formatVector(vector, format);
   const isDecimal = vector.every(isRationalNode) && !latex.includes('\\frac');
   if (isDecimal || !hasSimpleForms(vector, format)) return latex;
-
-  const decimals = vector.map((component) => roundValue(component, format.decimals));
-  const relation = decimals.every(({ isExact }) => isExact) ? '=' : '\\approx';
-  return `${latex} \\secondary{${relation} ${formatTuple(decimals.map((part) => part.latex))}}`;
+  return `${latex} \\secondary{${formatDerivation('', formatDecimalVector(vector, format))}}`;
 }
 
 /** The angle in the chosen unit, with the other unit beside it. */

@@ -109,6 +109,10 @@ describe('the other results', () => {
     expect(getFacts([2, 2, 4], [1, 2, 2])[label]).toBe(expected);
   });
 
+  test('round every component of a vector if one is rounded', () => {
+    expect(getFacts(['1+√2', 1], [1, 0])['Unit vector of u']).toBe('≈ (0.92, 0.38)');
+  });
+
   test.each([
     [[-1, 1], '135°'],
     [[-1, -1], '225°'],
@@ -116,6 +120,28 @@ describe('the other results', () => {
     [[1, -1], '315°'],
   ])('give %j the direction %s', (u, expected) => {
     expect(getFacts(u, [1, 0], { angleUnit: 'deg' })['Direction of u']).toMatch(expected);
+  });
+});
+
+describe('the steps', () => {
+  const getSteps = (u, v) => runVectors(u, v).explanation.methods.flatMap(({ steps }) => steps);
+
+  test.each([
+    [
+      [1, 0],
+      [0.6, 0.8],
+    ],
+    [
+      [1, '√3'],
+      [0, -1],
+    ],
+  ])('for %j and %j never divide by 1', (u, v) => {
+    expect(getSteps(u, v).filter(({ expr }) => expr.includes('}{1}'))).toEqual([]);
+  });
+
+  test('find a right angle from the dot product alone', () => {
+    const { steps } = runVectors([1, 2, 2], [2, -1, 0]).explanation;
+    expect(steps.pop().text).toBe('The dot product is 0, so the vectors are perpendicular.');
   });
 });
 
