@@ -1,15 +1,15 @@
 // An approximation is `{ decimal, digitCount }`: a high-precision decimal, and how many of its
 // significant digits are correct. The count is what tells a small result from a rounding residue.
 import { BigNumber } from '../mathjs.js';
+import { convertToBigNumber } from '../numbers/convertToBigNumber.js';
 
 const PRECISION = 90;
 const MIN_DIGIT_COUNT = 8;
 
 export const Decimal = BigNumber.clone({ precision: PRECISION });
 
-export function approximateRational({ s, n, d }, digitCount = PRECISION) {
-  const numerator = new Decimal(String(s * n));
-  return { decimal: d === 1n ? numerator : numerator.div(String(d)), digitCount };
+export function approximateRational(rational, digitCount = PRECISION) {
+  return { decimal: convertToBigNumber(rational, Decimal), digitCount };
 }
 
 /** Applies `operation` to the decimals of `operands`. It must not cancel leading digits. */

@@ -31,7 +31,8 @@ function findEigenspace(matrix, { eigenvalue, multiplicity }) {
     rowIndex === columnIndex ? subtractScalars(entry, eigenvalue) : entry,
   );
   const reduction = reduceRows(shiftedMatrix);
-  const eigenvectors = getNullSpaceBasis(reduction).map(clearFractions);
+  const nullSpaceBasis = getNullSpaceBasis(reduction);
+  const eigenvectors = nullSpaceBasis.map(clearFractions);
   // This refuses an eigenvalue whose correct digits were lost to cancellation.
   if (eigenvectors.length === 0 || eigenvectors.length > multiplicity) {
     throw new MathError(
@@ -39,8 +40,7 @@ function findEigenspace(matrix, { eigenvalue, multiplicity }) {
       `Found ${eigenvectors.length} eigenvectors for multiplicity ${multiplicity}`,
     );
   }
-  const { reducedMatrix } = reduction;
-  return { eigenvalue, multiplicity, shiftedMatrix, reducedMatrix, eigenvectors };
+  return { eigenvalue, multiplicity, eigenvectors, shiftedMatrix, reduction, nullSpaceBasis };
 }
 
 function conjugateEigenspace({ eigenvalue, multiplicity, eigenvectors }) {
@@ -54,8 +54,8 @@ function conjugateEigenspace({ eigenvalue, multiplicity, eigenvectors }) {
 
 /**
  * Returns `{ eigenvalue, multiplicity, eigenvectors }` for each distinct value in `roots`, the real
- * ones first. Each has the `shiftedMatrix` A − λI and its `reducedMatrix`, unless it `isConjugate`
- * to the one before it.
+ * ones first. Each has the `shiftedMatrix` A − λI with its `reduction` and `nullSpaceBasis`, unless
+ * it `isConjugate` to the one before it.
  */
 export function findEigenspaces(matrix, roots) {
   const realRoots = roots.filter((root) => !isComplex(root));

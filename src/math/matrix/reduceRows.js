@@ -41,8 +41,8 @@ function eliminateColumn(matrix, { rowIndex, columnIndex }) {
 
 /**
  * Gauss–Jordan elimination on the leading square block of `matrix`. Returns the `reducedMatrix`,
- * its `pivotColumnIndexes`, and the `rowSteps`. Each step has the pivot's `rowIndex` and
- * `columnIndex`, the `matrix` after it, and a `type`:
+ * its `pivotColumnIndexes` and `freeColumnIndexes`, and the `rowSteps`. Each step has the pivot's
+ * `rowIndex` and `columnIndex`, the `matrix` after it, and a `type`:
  * - 'swap' exchanges the pivot row with `sourceRowIndex`
  * - 'scale' divides the pivot row by `divisor`
  * - 'eliminate' applies `subtractions` of the pivot row, each `{ targetRowIndex, multiplier }`
@@ -64,5 +64,8 @@ export function reduceRows(matrix) {
       reducedMatrix = step.matrix;
     }
   }
-  return { reducedMatrix, pivotColumnIndexes, rowSteps };
+  const freeColumnIndexes = [...matrix.keys()].filter(
+    (index) => !pivotColumnIndexes.includes(index),
+  );
+  return { reducedMatrix, pivotColumnIndexes, freeColumnIndexes, rowSteps };
 }

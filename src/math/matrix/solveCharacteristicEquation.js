@@ -39,10 +39,11 @@ function solveMonicQuadratic(coefficients) {
 }
 
 /**
- * With irrational coefficients, the candidates cover block, singular, rotation, circulant and
- * symmetric tridiagonal matrices. Returns undefined if no root is found.
+ * With irrational coefficients, the candidates cover block, rotation, circulant and symmetric
+ * tridiagonal matrices. Returns undefined if no root is found.
  */
 function findRootByInspection(matrix, polynomial) {
+  if (isZero(polynomial[0])) return ZERO;
   if (polynomial.every(isRational)) return findRationalRoots(polynomial).roots[0]?.root;
   const coefficients = polynomial.map(discardNode);
   const evaluateAt = (x) =>
@@ -51,7 +52,7 @@ function findRootByInspection(matrix, polynomial) {
     );
   const rowSum = matrix[0].reduce(addReals);
   const meanRoot = multiplyReals(createRational(1, 3), getTrace(matrix));
-  const candidates = [...getDiagonal(matrix), ZERO, ONE, ONE.neg(), rowSum, meanRoot];
+  const candidates = [...getDiagonal(matrix), ONE, ONE.neg(), rowSum, meanRoot];
   return candidates.find((candidate) => isZero(evaluateAt(discardNode(candidate))));
 }
 
@@ -83,12 +84,13 @@ function solvePolynomial(matrix, polynomial) {
 }
 
 /**
- * Solves det(λI − A) = 0 for a real 2×2 or 3×3 matrix. Returns:
+ * Solves det(λI − A) = 0 for a real 2×2 or 3×3 matrix. With `roundsRadicals`, the square root in a
+ * pair of roots has no exact form. Returns:
  * - `polynomial`, indexed by degree, and the `principalMinors` that a cubic's λ term adds up
  * - `roots` with repeats, which are the `unpairedRoots` and those of `pair`, if there is one
  * - `method`, with its working in `quadratic` or `cubic`
  */
-export function solveCharacteristicEquation(matrix, determinant) {
+export function solveCharacteristicEquation(matrix, determinant, { roundsRadicals = false } = {}) {
   const principalMinors = matrix.map((_, index) => getMinor(matrix, index, index));
   const lowerCoefficients =
     matrix.length === 2
@@ -96,6 +98,10 @@ export function solveCharacteristicEquation(matrix, determinant) {
       : [negateReal(determinant), principalMinors.reduce(addReals)];
   const polynomial = [...lowerCoefficients, negateReal(getTrace(matrix)), ONE];
   const solution = solvePolynomial(matrix, polynomial);
-  const roots = [...solution.unpairedRoots, ...(solution.pair ? listPairRoots(solution.pair) : [])];
-  return { polynomial, principalMinors, roots, ...solution };
+  const pair =
+    roundsRadicals && solution.pair
+      ? { ...solution.pair, offset: discardNode(solution.pair.offset) }
+      : solution.pair;
+  const roots = [...solution.unpairedRoots, ...(pair ? listPairRoots(pair) : [])];
+  return { polynomial, principalMinors, roots, ...solution, pair };
 }

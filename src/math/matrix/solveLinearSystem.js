@@ -2,10 +2,6 @@ import { ONE, ZERO, isZero } from './reals.js';
 import { reduceRows } from './reduceRows.js';
 import { subtractScalars } from './scalars.js';
 
-function getFreeColumnIndexes({ reducedMatrix, pivotColumnIndexes }) {
-  return [...reducedMatrix.keys()].filter((index) => !pivotColumnIndexes.includes(index));
-}
-
 /** Returns each unknown's row of the reduced matrix, or undefined for a free unknown. */
 function getPivotRows({ reducedMatrix, pivotColumnIndexes }) {
   return reducedMatrix.map((_, index) => reducedMatrix[pivotColumnIndexes.indexOf(index)]);
@@ -14,7 +10,7 @@ function getPivotRows({ reducedMatrix, pivotColumnIndexes }) {
 /** Returns one solution of Ax = 0 for each free unknown. `reduction` comes from reduceRows. */
 export function getNullSpaceBasis(reduction) {
   const pivotRows = getPivotRows(reduction);
-  return getFreeColumnIndexes(reduction).map((freeIndex) =>
+  return reduction.freeColumnIndexes.map((freeIndex) =>
     pivotRows.map((row, index) => {
       if (row) return subtractScalars(ZERO, row[freeIndex]);
       return index === freeIndex ? ONE : ZERO;
@@ -38,7 +34,6 @@ export function solveLinearSystem(augmentedMatrix) {
       (row, index) => index >= rank && !isZero(row[size]),
     ),
     particularSolution: getPivotRows(reduction).map((row) => (row ? row[size] : ZERO)),
-    freeColumnIndexes: getFreeColumnIndexes(reduction),
     nullSpaceBasis: getNullSpaceBasis(reduction),
   };
 }

@@ -1,6 +1,10 @@
 import { mapMatrix } from '../../math/matrix/matrices.js';
+import { isZero } from '../../math/matrix/reals.js';
+import { formatDerivation } from '../../typesetting/latex/formatDerivation.js';
 import { joinTerms } from '../../typesetting/latex/latexHelpers.js';
 import { encloseDeterminant } from './matrixLatex.js';
+
+const DETERMINANT = '\\det A';
 
 function joinAlternatingTerms(terms) {
   return terms.reduce((sum, term, index) => `${sum} ${index % 2 === 0 ? '+' : '-'} ${term}`);
@@ -10,73 +14,78 @@ function formatDeterminant(matrix, { formatScalar }) {
   return encloseDeterminant(mapMatrix(matrix, formatScalar));
 }
 
-/** `= a|…| − b|…| + c|…|` */
+function formatDefinition({ matrix }, notation) {
+  return notation.markRounded(formatDeterminant(matrix, notation), matrix.flat());
+}
+
+/** `a|…| − b|…| + c|…|` */
 function formatMinorSum({ matrix, terms }, notation) {
   const products = terms.map(
     ({ entry, minor }) =>
       `${notation.formatOperand(entry)} ${formatDeterminant(minor.matrix, notation)}`,
   );
-  return `${notation.formatRelation(matrix.flat())} ${joinAlternatingTerms(products)}`;
+  return notation.markRounded(joinAlternatingTerms(products), matrix.flat());
 }
 
-/** `= a · 5 − b · 2 + c · 1`, with the value of each minor. */
-function formatProductSum({ terms }, { formatOperand, formatRelation }) {
-  const factorPairs = terms.map(({ entry, minor }) => [entry, minor.value]);
-  const products = factorPairs.map((factors) => factors.map(formatOperand).join(' \\cdot '));
-  return `${formatRelation(factorPairs.flat())} ${joinAlternatingTerms(products)}`;
+/** `a · 5 − 0 + c · 1`, with the value of each minor that had to be worked out. */
+function formatProductSum({ matrix, terms }, { formatOperand, markRounded }) {
+  const factorLists = terms.map(({ entry, minor }) =>
+    isZero(entry) && matrix.length > 2 ? [entry] : [entry, minor.value],
+  );
+  const products = factorLists.map((factors) => factors.map(formatOperand).join(' \\cdot '));
+  return markRounded(joinAlternatingTerms(products), factorLists.flat());
 }
 
-/** `= 10 − 2 + 0`, with the value of each term. Empty if the terms do not combine: 4π − 6. */
-function formatTermSum({ terms, value }, { formatScalar, formatRelation }) {
-  const values = terms.map((term) => term.value);
-  const sum = joinTerms(values.map(formatScalar));
-  return sum === formatScalar(value) ? '' : `${formatRelation(values)} ${sum}`;
+/** The sides `10 − 2` and `8`: the nonzero terms, unless there is only one, and their sum. */
+function listTotalSides({ terms, value }, { formatScalar, formatResult, markRounded }) {
+  const values = terms.map((term) => term.value).filter((real) => !isZero(real));
+  if (values.length < 2) return [formatResult(value)];
+  return [markRounded(joinTerms(values.map(formatScalar)), values), formatResult(value)];
 }
 
-function formatDefinition(name, { matrix }, notation) {
-  return `${name} ${notation.formatRelation(matrix.flat())} ${formatDeterminant(matrix, notation)}`;
-}
-
-function createMinorStep({ minor }, columnIndex, notation) {
+function createMinorStep({ entry, minor }, columnIndex, notation) {
   const columnNumber = columnIndex + 1;
-  const needsExpansion = minor.matrix.length > 2;
-  const sides = [
-    formatDefinition(`M_{1${columnNumber}}`, minor, notation),
-    needsExpansion ? formatMinorSum(minor, notation) : '',
-    formatProductSum(minor, notation),
-    `${notation.formatRelation([minor.value])} ${notation.formatScalar(minor.value)}`,
-  ];
+  const name = `M_{1${columnNumber}}`;
+  if (isZero(entry)) {
+    return {
+      text: `The entry in column ${columnNumber} is 0, so term ${columnNumber} is 0 whatever its minor is.`,
+      expr: `0 \\cdot ${name} = 0`,
+    };
+  }
   return {
     text: `Cross out row 1 and column ${columnNumber} to get the minor of term ${columnNumber}.`,
-    expr: sides.join(' '),
+    expr: formatDerivation(
+      name,
+      formatDefinition(minor, notation),
+      ...(minor.matrix.length > 2 ? [formatMinorSum(minor, notation)] : []),
+      formatProductSum(minor, notation),
+      notation.markRounded(notation.formatScalar(minor.value), [minor.value]),
+    ),
   };
 }
 
 /** The steps of a cofactor `expansion` along the first row. */
 export function createDeterminantSteps(expansion, notation) {
   const productSum = formatProductSum(expansion, notation);
-  const termSum = formatTermSum(expansion, notation);
+  const totalSides = listTotalSides(expansion, notation);
   if (expansion.matrix.length === 2) {
     return [
       {
         text: 'Expand along the first row: multiply along each diagonal, and subtract.',
-        expr: `${formatDefinition('\\det A', expansion, notation)} ${productSum}`,
+        expr: formatDerivation(DETERMINANT, formatDefinition(expansion, notation), productSum),
       },
-      {
-        text: 'Combine the two terms.',
-        expr: notation.formatEquation(`\\det A ${termSum}`, expansion.value),
-      },
+      { text: 'Combine the two terms.', expr: formatDerivation(DETERMINANT, ...totalSides) },
     ];
   }
   return [
     {
       text: 'Expand the determinant along the first row. Each cofactor term is an entry times its minor, and the signs alternate.',
-      expr: `\\det A ${formatMinorSum(expansion, notation)}`,
+      expr: formatDerivation(DETERMINANT, formatMinorSum(expansion, notation)),
     },
     ...expansion.terms.map((term, columnIndex) => createMinorStep(term, columnIndex, notation)),
     {
       text: 'Multiply each entry by its minor, and combine the terms.',
-      expr: notation.formatEquation(`\\det A ${productSum} ${termSum}`, expansion.value),
+      expr: formatDerivation(DETERMINANT, productSum, ...totalSides),
     },
   ];
 }

@@ -1,8 +1,10 @@
+import { isZero } from '../../math/matrix/reals.js';
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import { createCharacteristicSteps } from './characteristicSteps.js';
 import { createPropertyTiles } from './createPropertyTiles.js';
+import { createEigenvectorSteps, formatEigenspace } from './eigenvectorSteps.js';
 import { formatEigenvalues } from './formatEigenvalues.js';
-import { LINE_BREAK, LIST_SEPARATOR } from './matrixLatex.js';
+import { LAMBDA } from './matrixLatex.js';
 
 const EIGENVECTOR_COUNT_TEXTS = {
   1: 'one eigenvector',
@@ -11,24 +13,6 @@ const EIGENVECTOR_COUNT_TEXTS = {
 };
 const DEFECTIVE_NOTE =
   'A repeated eigenvalue has too few independent eigenvectors, so the matrix is not diagonalizable.';
-
-function formatEigenvalue({ eigenvalue }, { formatRelation, formatScalar }) {
-  return `\\lambda ${formatRelation([eigenvalue])} ${formatScalar(eigenvalue)}`;
-}
-
-function formatEigenvectors({ eigenvectors }, { formatRelation, formatComponents }) {
-  const equations = eigenvectors.map((vector, index) => {
-    const name = eigenvectors.length === 1 ? 'v' : `v_${index + 1}`;
-    return `${name} ${formatRelation(vector)} (${formatComponents(vector).join(', ')})`;
-  });
-  return equations.join(LIST_SEPARATOR);
-}
-
-function formatEigenspace(eigenspace, notation) {
-  return (
-    formatEigenvalue(eigenspace, notation) + LINE_BREAK + formatEigenvectors(eigenspace, notation)
-  );
-}
 
 function createEigenspaceFact(eigenspace, notation) {
   const { multiplicity, eigenvectors } = eigenspace;
@@ -39,28 +23,6 @@ function createEigenspaceFact(eigenspace, notation) {
   };
 }
 
-function createEigenspaceSteps(eigenspace, notation) {
-  if (eigenspace.isConjugate) {
-    const text = 'A is real, so the conjugate eigenvalue has the conjugate eigenvector.';
-    return [{ text, expr: formatEigenspace(eigenspace, notation) }];
-  }
-  const { shiftedMatrix, reducedMatrix, eigenvectors } = eigenspace;
-  const reduction = `${notation.formatMatrixEquation('A - \\lambda I', shiftedMatrix)} \\to ${notation.formatMatrix(reducedMatrix)}`;
-  return [
-    {
-      text: 'Subtract this eigenvalue from the diagonal of A, and reduce the rows.',
-      expr: [formatEigenvalue(eigenspace, notation), reduction].join(LINE_BREAK),
-    },
-    {
-      text:
-        eigenvectors.length === 1
-          ? 'An eigenvector makes every row 0. Choose the component with no pivot, and the rows give the rest.'
-          : 'An eigenvector makes every row 0. Each column with no pivot gives an independent one.',
-      expr: formatEigenvectors(eigenspace, notation),
-    },
-  ];
-}
-
 export function explainEigenvalues(result, notation) {
   const { equation, eigenspaces } = result;
   const line = formatEigenvalues(result, notation);
@@ -69,7 +31,7 @@ export function explainEigenvalues(result, notation) {
     ({ multiplicity, eigenvectors }) => eigenvectors.length < multiplicity,
   );
   const conclusion =
-    equation.method === 'cubicFormula'
+    equation.cubic && !isZero(equation.cubic.shift)
       ? 'Put each t back into the substitution to get the eigenvalues.'
       : 'The roots are the eigenvalues.';
   return {
@@ -82,7 +44,7 @@ export function explainEigenvalues(result, notation) {
       details: [
         {
           label: 'Characteristic equation',
-          expr: notation.formatPolynomialEquation(equation.polynomial, '\\lambda'),
+          expr: notation.formatPolynomialEquation(equation.polynomial, LAMBDA),
         },
       ],
       notes: isDefective ? [DEFECTIVE_NOTE] : [],
@@ -91,7 +53,7 @@ export function explainEigenvalues(result, notation) {
       steps: [
         ...createCharacteristicSteps(result, notation),
         { text: conclusion, expr: line },
-        ...eigenspaces.flatMap((eigenspace) => createEigenspaceSteps(eigenspace, notation)),
+        ...createEigenvectorSteps(result, notation),
       ],
     },
   };

@@ -1,7 +1,8 @@
 import { getCommonDenominator } from '../../math/matrix/getCommonDenominator.js';
 import { mapMatrix } from '../../math/matrix/matrices.js';
-import { isOne, isZero, multiplyReals } from '../../math/matrix/reals.js';
+import { isOne, isRational, isZero, multiplyReals } from '../../math/matrix/reals.js';
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
+import { roundValue } from '../../typesetting/latex/formatValue.js';
 import { formatFraction } from '../../typesetting/latex/latexHelpers.js';
 import { layoutFormula } from '../../typesetting/layout/layoutFormula.js';
 import { createPropertyTiles } from './createPropertyTiles.js';
@@ -38,16 +39,20 @@ function formatExactForms({ determinant, inversion: { adjugate, inverse } }, not
 /** The answer is the first form that fits a small phone, and the other forms are details. */
 function describeInverse(result, notation) {
   const { factored, expanded } = formatExactForms(result, notation);
-  const rounded = encloseMatrix(mapMatrix(result.inversion.inverse, notation.formatRounded));
+  const { inverse } = result.inversion;
+  const rounded = encloseMatrix(mapMatrix(inverse, notation.formatRounded));
+  const isExactDecimal = (entry) =>
+    isRational(entry) && roundValue(entry, notation.format.decimals).isExact;
+  const relation = inverse.flat().every(isExactDecimal) ? '=' : '\\approx';
   const forms = [
     { label: 'With a common factor', relation: '=', latex: factored },
     { label: 'Entry by entry', relation: '=', latex: expanded },
-    { label: 'In decimals', relation: '\\approx', latex: rounded === expanded ? null : rounded },
+    { label: 'In decimals', relation, latex: rounded === expanded ? null : rounded },
   ].filter(({ latex }) => latex !== null);
   const answerForm = forms.find(fitsResultCard) ?? forms[forms.length - 1];
   // Paste reads a copied answer back, so the summary never has a factor in front.
   const summaryForm = forms.find(({ latex }) => latex !== factored);
-  const formatForm = ({ relation, latex }) => `A^{-1} ${relation} ${latex}`;
+  const formatForm = (form) => `A^{-1} ${form.relation} ${form.latex}`;
   return {
     summary: formatPlainText(formatForm(summaryForm)),
     lines: [formatForm(answerForm)],

@@ -1,5 +1,5 @@
-import { isZero } from '../../math/matrix/reals.js';
-import { formatFraction } from '../../typesetting/latex/latexHelpers.js';
+import { isOne, isZero } from '../../math/matrix/reals.js';
+import { formatDerivation } from '../../typesetting/latex/formatDerivation.js';
 import { createDeterminantSteps } from './determinantSteps.js';
 import { LINE_BREAK } from './matrixLatex.js';
 import { createRowSteps } from './rowSteps.js';
@@ -22,12 +22,19 @@ function createAdjugateSteps({ cofactors, adjugate }, { formatMatrixEquation }) 
   ];
 }
 
-function createDivisionStep({ determinant, inversion }, notation) {
-  const reciprocal = formatFraction(1, notation.formatScalar(determinant));
-  const quotient = `A^{-1} ${notation.formatRelation([determinant])} ${reciprocal} ${ADJUGATE}`;
+function createDivisionStep({ determinant, inversion: { inverse } }, notation) {
+  const { formatDivision, formatMatrix, markRounded } = notation;
+  const value = markRounded(formatMatrix(inverse), inverse.flat());
+  if (isOne(determinant)) {
+    return {
+      text: 'The inverse is the adjugate divided by the determinant, and dividing by 1 changes nothing.',
+      expr: formatDerivation('A^{-1}', ADJUGATE, value),
+    };
+  }
+  const quotient = markRounded(formatDivision(ADJUGATE, determinant), [determinant]);
   return {
     text: 'Divide the adjugate by the determinant.',
-    expr: notation.formatMatrixEquation(quotient, inversion.inverse),
+    expr: formatDerivation('A^{-1}', `\\frac{1}{\\det A} ${ADJUGATE}`, quotient, value),
   };
 }
 

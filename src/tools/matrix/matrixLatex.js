@@ -1,5 +1,6 @@
 // Builds the LaTeX of matrices from rows of cells that are already LaTeX.
 
+export const LAMBDA = '\\lambda';
 export const LIST_SEPARATOR = ',\\ ';
 export const LINE_BREAK = ' \\\\ ';
 

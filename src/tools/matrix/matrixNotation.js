@@ -1,20 +1,27 @@
 import { MathError } from '../../math/MathError.js';
 import { mapMatrix } from '../../math/matrix/matrices.js';
-import { getExactNode, isRational } from '../../math/matrix/reals.js';
+import {
+  ONE,
+  divideReals,
+  getExactNode,
+  getSign,
+  isRational,
+  isZero,
+  negateReal,
+} from '../../math/matrix/reals.js';
 import { getParts, isComplex } from '../../math/matrix/scalars.js';
 import {
   formatDecimal,
   formatEquation,
   formatExact,
   formatLinearCombination,
-  formatOperand,
-  formatRaisedValue,
   formatResult,
 } from '../../typesetting/latex/formatValue.js';
-import { joinTerms } from '../../typesetting/latex/latexHelpers.js';
+import { bracketOperand, formatFraction, joinTerms } from '../../typesetting/latex/latexHelpers.js';
 import { encloseMatrix } from './matrixLatex.js';
 
 const MAX_DOUBLE_EXPONENT = 307;
+const INTEGER_OR_FRACTION_PATTERN = /^-?(\d+$|\\frac)/;
 
 /** Converts a real to a `value` for formatValue.js: its exact node, or else a double. */
 function convertToValue(real) {
@@ -48,10 +55,21 @@ export function createMatrixNotation(format) {
     return scalars.every(isExact) ? '=' : '\\approx';
   }
 
-  /** Writes `[real, latex]` pairs as a sum. */
+  /** Returns a side for formatDerivation: `latex`, after ≈ if one of its `scalars` is rounded. */
+  function markRounded(latex, scalars) {
+    return scalars.every(isExact) ? latex : `\\approx ${latex}`;
+  }
+
+  function formatTerm([scalar, latex]) {
+    if (!isComplex(scalar))
+      return formatLinearCombination([[convertToValue(scalar), latex]], format);
+    const coefficient = formatScalar(scalar);
+    return `${isZero(scalar.real) ? coefficient : `(${coefficient})`} ${latex}`;
+  }
+
+  /** Writes `[scalar, latex]` pairs as a sum. */
   function formatTerms(pairs) {
-    const valuePairs = pairs.map(([real, latex]) => [convertToValue(real), latex]);
-    return formatLinearCombination(valuePairs, format);
+    return joinTerms(pairs.filter(([scalar]) => !isZero(scalar)).map(formatTerm));
   }
 
   /** A decimal, unless the exact form is an integer or a short decimal already. */
@@ -82,12 +100,32 @@ export function createMatrixNotation(format) {
     return formatTerms(coefficients.map((real, degree) => [real, powers[degree]]).reverse());
   }
 
-  const formatMatrix = (matrix) => encloseMatrix(mapMatrix(matrix, formatScalar));
+  /** One rounded entry rounds every irrational one, so that a matrix does not mix notations. */
+  function formatMatrix(matrix) {
+    const isRounded = !matrix.flat().every(isExact);
+    const formatEntry = (entry) =>
+      isRounded && !isRational(entry) ? formatRounded(entry) : formatScalar(entry);
+    return encloseMatrix(mapMatrix(matrix, formatEntry));
+  }
+
+  /** Writes `latex` divided by `divisor` as a multiple: by 2/5 for 5/2, and by 1/0.4 for 0.4. */
+  function formatDivision(latex, divisor) {
+    const divisorLatex = formatScalar(divisor);
+    if (INTEGER_OR_FRACTION_PATTERN.test(divisorLatex)) {
+      const reciprocal = divideReals(ONE, divisor);
+      if (isExact(reciprocal)) return formatTerms([[reciprocal, latex]]);
+    }
+    return divisorLatex.startsWith('-') && getSign(divisor) < 0
+      ? `-${formatFraction(1, formatScalar(negateReal(divisor)))} ${latex}`
+      : `${formatFraction(1, divisorLatex)} ${latex}`;
+  }
 
   return {
     format,
     isExact,
     formatRelation,
+    markRounded,
+    formatDivision,
     formatTerms,
     formatRounded,
     formatScalar,
@@ -99,8 +137,7 @@ export function createMatrixNotation(format) {
       `${leftSide} ${formatRelation(matrix.flat())} ${formatMatrix(matrix)}`,
     /** One rounded component rounds them all, so that a vector does not mix notations. */
     formatComponents: (vector) => vector.map(vector.every(isExact) ? formatScalar : formatRounded),
-    formatOperand: (real) => formatOperand(convertToValue(real), format),
-    formatSquare: (real) => formatRaisedValue(convertToValue(real), 2, format),
+    formatOperand: (real) => bracketOperand(formatScalar(real)),
     formatResult: (real) => formatResult(convertToValue(real), format),
     formatEquation: (leftSide, real) => formatEquation(leftSide, convertToValue(real), format),
   };

@@ -16,6 +16,8 @@ function runMatrix(operation, matrixText, settings) {
 const formatExpressions = (entries) => entries.map(({ expr }) => formatPlainText(expr));
 const formatFacts = (facts) => facts.map(({ label, expr }) => `${label}: ${formatPlainText(expr)}`);
 
+const getSteps = (operation, matrixText) => runMatrix(operation, matrixText).explanation.steps;
+
 describe('inputs', () => {
   test('a blank cell is incomplete', () => {
     expect(runMatrix('determinant', '1 2; 3').status).toBe('incomplete');
@@ -90,6 +92,11 @@ describe('determinant', () => {
     ]);
   });
 
+  test('does not work out the minor of a zero entry', () => {
+    const formulas = formatExpressions(getSteps('determinant', '2 0 1; 3 -1 4; 0 5 -2'));
+    expect(formulas[2]).toBe('0 · M₁₂ = 0');
+  });
+
   test('that cancels past the working precision is refused, and not shown as 0', () => {
     const matrixText =
       '123456789012345678 6.67e-11 123456789012345678; 3e30 e^-50 3e30; 6.67e-11 e^50 e^-50';
@@ -134,6 +141,22 @@ describe('inverse', () => {
     expect(lines.map(formatPlainText)).toEqual(['A⁻¹ = (1/10)[6, −7; −2, 4]']);
   });
 
+  test.each([
+    ['2 1; 1 1', 'A⁻¹ = adj A = [1, −1; −1, 2]'],
+    ['0 1; 1 0', '= −adj A = [0, 1; 1, 0]'],
+    ['1 2; 3 4', '= −(1/2) adj A = [−2, 1; 3/2, −1/2]'],
+    ['1 1/2; 1/2 1/3', '= 12 adj A = [4, −6; −6, 12]'],
+    ['0.3 0.8; 0.7 0.2', '= −(1/0.5) adj A = [−0.4, 1.6; 1.4, −0.6]'],
+  ])('of [%s] ends with %s', (matrixText, expected) => {
+    expect(formatExpressions(getSteps('inverse', matrixText)).pop()).toContain(expected);
+  });
+
+  test('in decimals has an equals sign if nothing is rounded', () => {
+    expect(formatFacts(runMatrix('inverse', '1 2; 3 4').answer.details)).toContain(
+      'In decimals: A⁻¹ = [−2, 1; 1.50, −0.50]',
+    );
+  });
+
   test('is explained by cofactors and by row steps', () => {
     const { methods } = runMatrix('inverse', '4 7; 2 6').explanation;
     expect(methods.map(({ label }) => label)).toEqual(['Cofactors', 'Row steps']);
@@ -161,6 +184,7 @@ describe('eigenvalues', () => {
     ['1 2 3; 4 5 6; 7 8 10', 'λ ≈ −0.91, 0.20, 16.71'],
     ['2 -1 0; -1 2 -1; 0 -1 2', 'λ = 2, 2 ± √2; λ ≈ 0.59, 2, 3.41'],
     ['0 1 0; 0 0 1; 1 1 0', 'λ ≈ 1.32, −0.66 ± 0.56i'],
+    ['1.5 0.3; 0.7 2.2', 'λ ≈ 1.27, 2.43'],
     ['pi 1; 0 e', 'λ = e, π; λ ≈ 2.72, 3.14'],
     ['0 √2 0; 0 0 √2; 12√2 -16√2 7√2', 'λ = 2√2, 2√2, 3√2; λ ≈ 2.83, 2.83, 4.24'],
   ])('of [%s] are %s', (matrixText, expected) => {
@@ -205,12 +229,44 @@ describe('eigenvalues', () => {
     expect(formatExpressions(steps)).toContain('λ³ − 16λ² − 12λ + 3 = 0');
   });
 
+  test.each([
+    ['integer roots by factoring', '4 1; 2 3', '(λ − 2)(λ − 5) = 0'],
+    ['a zero root by a common factor', '1 1 1; 1 1 1; 1 1 1', 'λ²(λ − 3) = 0'],
+    ['opposite roots by a square root', '0 1; -4 0', 'λ² = −4'],
+    ['other roots by the quadratic formula', '1 1; 1 0', 'λ = (−b ± √Δ)/(2a) = (1 ± √5)/2'],
+    [
+      'the roots of λ³ − λ − 1 with no substitution',
+      '0 1 0; 0 0 1; 1 1 0',
+      'λ³ + pλ + q = 0; p = −1, q = −1',
+    ],
+    ['an eigenvector from its row equation', '4 1; 2 3', 'x = −(1/2)y; v = (−1, 2)'],
+    ['a complex eigenvector', '3 -2; 4 -1', 'x = (1/2 + (1/2)i)y; v = (1 + i, 2)'],
+    [
+      'two eigenvectors of a plane',
+      '2 1 1; 1 2 1; 1 1 2',
+      'x = −y − z; v₁ = (−1, 1, 0), v₂ = (−1, 0, 1)',
+    ],
+  ])('the steps find %s', (_, matrixText, expected) => {
+    expect(formatExpressions(getSteps('eigenvalues', matrixText))).toContain(expected);
+  });
+
+  test('the steps say why they use the cubic formula', () => {
+    expect(getSteps('eigenvalues', '1 2 3; 4 5 6; 7 8 10')[3].text).toMatch('no rational root');
+  });
+
   test('a root that cancels past the working precision is refused, and not shown as 0', () => {
     expect(runMatrix('eigenvalues', '1e100 1; 1 2e-100').status).toBe('invalid');
   });
 });
 
 describe('Ax = b', () => {
+  test('a row step rounds its multiplier if the matrix before it is rounded', () => {
+    const steps = getSteps('solve', 'cos(35°) -cos(50°) 0; sin(35°) sin(50°) 200');
+    expect(formatExpressions(steps)).toContain(
+      'R₁ ← R₁ + 0.78R₂; ≈ [1, 0 | 129.05; 0, 1 | 164.46]',
+    );
+  });
+
   test.each([
     ['2 1 -1 8; -3 -1 2 -11; -2 1 2 -3', 'x₁ = 2, x₂ = 3, x₃ = −1'],
     ['0 1 2; 1 0 3', 'x₁ = 3, x₂ = 2'],

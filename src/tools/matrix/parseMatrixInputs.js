@@ -42,8 +42,8 @@ function readCell({ name, label }, reader) {
 }
 
 /**
- * Returns the `operation`, the constant nodes of A or [A | b] as `entries`, and their LaTeX as
- * typed as `typedEntries`.
+ * Returns the `operation`, the constant nodes of A or [A | b] as `entries`, their LaTeX as typed as
+ * `typedEntries`, and `hasDecimals`.
  */
 export function parseMatrixInputs(inputs, reader) {
   const { operation, matrixSize } = inputs;
@@ -63,5 +63,5 @@ export function parseMatrixInputs(inputs, reader) {
   if (cells.flat().some(({ reading }) => reading)) {
     reader.readings.cells = encloseMatrix(typedEntries);
   }
-  return { operation, entries, typedEntries };
+  return { operation, entries, typedEntries, hasDecimals: reader.hasDecimals };
 }

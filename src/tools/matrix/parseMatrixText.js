@@ -5,6 +5,8 @@ const NAME_PREFIX_PATTERN = /^[^=≈[{\t\n]*[=≈]/;
 const CONSTRUCTOR_CALL_PATTERN = /^\s*[\w.]+\((\[[^]*\])\)\s*$/;
 const BRACKETED_PATTERN = /^\s*[[{]([^]*)[\]}][\s;]*$/;
 const ROW_BRACKET_PATTERN = /^\s*[[{]|[\]}][\s,;]*(?:[[{]|$)/g;
+const LATEX_MATRIX_PATTERN = /^[\s$]*\\begin\{[bpv]?matrix\}([^]*)\\end\{[bpv]?matrix\}[\s$]*$/;
+const LATEX_FRACTION_PATTERN = /\\[dt]?frac\{(-?\d+)\}\{(\d+)\}/g;
 const AUGMENTATION_BAR = ' | ';
 
 // In order of preference. Outside brackets, a comma with no space after it may be a decimal comma.
@@ -26,6 +28,11 @@ function isRectangular(rows) {
 
 /** Returns the possible readings of `text` as rows of cells, the most likely first. */
 function listReadings(text) {
+  const latexText = LATEX_MATRIX_PATTERN.exec(text)?.[1];
+  if (latexText !== undefined) {
+    const lines = latexText.replace(LATEX_FRACTION_PATTERN, ' $1/$2').split('\\\\');
+    return [lines.filter((line) => line.trim() !== '').map((line) => line.split('&'))];
+  }
   const bracketedText = BRACKETED_PATTERN.exec(text)?.[1];
   if (bracketedText === undefined && text.includes('\t')) {
     const lines = text.split(/[\r\n]+/).filter((line) => line !== '');
@@ -37,8 +44,8 @@ function listReadings(text) {
 }
 
 /**
- * Splits `[[1,2],[3,4]]`, `[1 2; 3 4]`, spreadsheet cells or lines of numbers into rows of cell
- * text. Returns null unless `text` is a rectangle of at least 2×2 with a number in it.
+ * Splits `[[1,2],[3,4]]`, `[1 2; 3 4]`, LaTeX, spreadsheet cells or lines of numbers into rows of
+ * cell text. Returns null unless `text` is a rectangle of at least 2×2 with a number in it.
  */
 export function parseMatrixText(text) {
   if (text.length > MAX_TEXT_LENGTH || !/\d/.test(text)) return null;

@@ -17,6 +17,8 @@ test.each([
   '1;2\n3;4',
   '  1   2\n\n  3   4\n',
   '1 2; 3 4',
+  '$$A = \\begin{pmatrix} 1 & 2 \\\\ 3 & 4 \\end{pmatrix}$$',
+  '\\begin{bmatrix}\n1 & 2 \\\\\n3 & 4 \\\\\n\\end{bmatrix}',
 ])('reads %j', (text) => {
   expect(parseToLines(text)).toEqual(['1|2', '3|4']);
 });
@@ -27,6 +29,7 @@ test.each([
   ['decimal commas between spaces', '1,5 2,5\n3,5 4,5', ['1,5|2,5', '3,5|4,5']],
   ['blank spreadsheet cells', '\t2\n3\t\n', ['|2', '3|']],
   ['the entries of a copied answer', 'A⁻¹ = [−2, 1; 3/2, −1/2]', ['−2|1', '3/2|−1/2']],
+  ['LaTeX fractions', '\\begin{bmatrix}\\frac{1}{2}&2\\\\3&4\\end{bmatrix}', ['1/2|2', '3|4']],
   ['the column behind a bar', '[1, 2 | 5; 3, 4 | 6]', ['1|2|5', '3|4|6']],
 ])('keeps %s', (_, text, expected) => {
   expect(parseToLines(text)).toEqual(expected);

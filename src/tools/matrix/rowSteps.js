@@ -1,5 +1,4 @@
-import { ONE, isRational, isZero, negateReal } from '../../math/matrix/reals.js';
-import { formatFraction } from '../../typesetting/latex/latexHelpers.js';
+import { ONE, discardNode, isZero, negateReal } from '../../math/matrix/reals.js';
 import { LINE_BREAK } from './matrixLatex.js';
 
 const formatRowName = (rowIndex) => `R_${rowIndex + 1}`;
@@ -12,16 +11,11 @@ function describeSwap({ rowIndex, sourceRowIndex, columnIndex, matrix }) {
   };
 }
 
-function describeScaling({ rowIndex, divisor }, notation) {
+function describeScaling({ rowIndex, divisor }, { formatDivision }) {
   const row = formatRowName(rowIndex);
-  // A textbook multiplies by 2/5, and divides by 0.4 or by √2.
-  const usesReciprocal = isRational(divisor) && !notation.formatScalar(divisor).includes('.');
-  const scaledRow = usesReciprocal
-    ? notation.formatTerms([[divisor.inverse(), row]])
-    : formatFraction(row, notation.formatScalar(divisor));
   return {
     text: `Scale row ${rowIndex + 1} so that its pivot is 1.`,
-    operations: [`${row} \\leftarrow ${scaledRow}`],
+    operations: [`${row} \\leftarrow ${formatDivision(row, divisor)}`],
   };
 }
 
@@ -42,14 +36,30 @@ function describeElimination({ rowIndex, columnIndex, subtractions }, { formatTe
 
 const DESCRIBERS = { swap: describeSwap, scale: describeScaling, eliminate: describeElimination };
 
-function formatStepMatrix(matrix, { isExact, formatMatrix }) {
-  return `${matrix.flat().every(isExact) ? '' : '\\approx '}${formatMatrix(matrix)}`;
+function formatStepMatrix(matrix, { markRounded, formatMatrix }) {
+  return markRounded(formatMatrix(matrix), matrix.flat());
+}
+
+/** A step quotes entries of the matrix before it, so they are rounded where that matrix is. */
+function roundQuotedEntries({ divisor, subtractions, ...step }) {
+  return {
+    ...step,
+    divisor: divisor && discardNode(divisor),
+    subtractions: subtractions?.map(({ targetRowIndex, multiplier }) => ({
+      targetRowIndex,
+      multiplier: discardNode(multiplier),
+    })),
+  };
 }
 
 /** The augmented matrix under `openingText`, then each row step with the matrix that it gives. */
 export function createRowSteps(openingText, { augmentedMatrix, rowSteps }, notation) {
-  const steps = rowSteps.map((step) => {
-    const { text, operations } = DESCRIBERS[step.type](step, notation);
+  const steps = rowSteps.map((step, index) => {
+    const previousMatrix = rowSteps[index - 1]?.matrix ?? augmentedMatrix;
+    const shownStep = previousMatrix.flat().every(notation.isExact)
+      ? step
+      : roundQuotedEntries(step);
+    const { text, operations } = DESCRIBERS[step.type](shownStep, notation);
     const lines = [...operations, formatStepMatrix(step.matrix, notation)];
     return { text, expr: lines.join(LINE_BREAK) };
   });

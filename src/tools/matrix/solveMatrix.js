@@ -15,8 +15,11 @@ const SOLVERS = {
     const inversion = invertMatrix(matrix, determinant);
     return { inversion, augmentedMatrix, ...reduceRows(augmentedMatrix) };
   },
-  eigenvalues(matrix, determinant) {
-    const equation = solveCharacteristicEquation(matrix, determinant);
+  eigenvalues(matrix, determinant, { hasDecimals }) {
+    // A problem in decimals has the answer 2.43, not 1.85 + 0.05√133.
+    const equation = solveCharacteristicEquation(matrix, determinant, {
+      roundsRadicals: hasDecimals,
+    });
     return { equation, eigenspaces: findEigenspaces(matrix, equation.roots) };
   },
   solve: (augmentedMatrix) => ({ augmentedMatrix, ...solveLinearSystem(augmentedMatrix) }),
@@ -37,12 +40,12 @@ function getRank(matrix, determinant, { pivotColumnIndexes }) {
  * Returns the square `matrix` with its `determinant`, cofactor `expansion`, `rank` and `trace`, and
  * what the operation's solver adds.
  */
-export function solveMatrix({ operation, entries }) {
-  const rows = mapMatrix(entries, convertToReal);
+export function solveMatrix(problem) {
+  const rows = mapMatrix(problem.entries, convertToReal);
   const matrix = rows.map((row) => row.slice(0, rows.length));
   const expansion = expandDeterminant(matrix);
   const determinant = expansion.value;
-  const solution = SOLVERS[operation](rows, determinant);
+  const solution = SOLVERS[problem.operation](rows, determinant, problem);
   const rank = getRank(matrix, determinant, solution);
   return { matrix, expansion, determinant, rank, trace: getTrace(matrix), ...solution };
 }
