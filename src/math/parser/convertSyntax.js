@@ -31,6 +31,7 @@ function buildCall({ name, argument, base }) {
   const operand = convertSyntax(argument);
   if (name === 'sqrt') return buildPowerNode(operand, HALF);
   if (name === 'cbrt') return buildPowerNode(operand, createNumber(1, 3));
+  if (name === 'root') return buildPowerNode(operand, createQuotient(1, base.value));
   if (name === 'exp') return buildPowerNode(E, operand);
   if (!base) return buildCallNode(name, operand);
   const buildLogarithm = (node) => foldConstant(buildCallNode('ln', node));

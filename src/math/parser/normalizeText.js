@@ -1,4 +1,6 @@
-const SUPERSCRIPT_PATTERN = /[⁺⁻]?[⁰¹²³⁴⁵⁶⁷⁸⁹ˣⁿᵏᵗ]+/g;
+// These cover what formatPlainText writes, so that a copied answer can be pasted back.
+const SUPERSCRIPT_PATTERN = /[⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽⁾ᐟ˙ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻᶿ]+/g;
+const ROOT_INDEX_PATTERN = /((?:^|[\s([⌊⌈+\-*×·/÷=])\|?)([⁰¹²³⁴⁵⁶⁷⁸⁹]+)√/g;
 const VULGAR_FRACTION_PATTERN = /(\d ?)?([¼½¾⅓⅔⅕⅖⅗⅘⅙⅚⅛⅜⅝⅞])/g;
 
 /** Replaces typographic minus signs and spaces with ASCII, and removes invisible characters. */
@@ -14,17 +16,24 @@ function expandVulgarFraction(match, wholePart, character) {
   return wholePart ? `${wholePart} ${fraction}` : `(${fraction})`;
 }
 
+function expandSuperscript(superscript) {
+  const exponent = superscript.replace(/ᐟ/g, '/').replace(/˙/g, '.').normalize('NFKC');
+  // The space keeps ²ᵉ⁺¹ from becoming the literal 2e+1.
+  return `^(${normalizeSigns(exponent).replace(/e/g, ' e')})`;
+}
+
 /** Rewrites the Unicode that keyboards and pasted exercises contain into the tokenizer's alphabet. */
 export function normalizeText(text) {
   return normalizeSigns(text)
-    .replace(
-      SUPERSCRIPT_PATTERN,
-      (exponent) => `^(${exponent.normalize('NFKC').replace('−', '-')})`,
-    )
-    .replace(/[₀-₉]+/g, (subscript) => `_${subscript.normalize('NFKC')}`)
+    .replace(/^\s*[≈~](?=.*\S)/, '')
+    .replace(ROOT_INDEX_PATTERN, (match, prefix, index) => `${prefix}√_${index.normalize('NFKC')} `)
+    .replace(SUPERSCRIPT_PATTERN, expandSuperscript)
+    .replace(/[₀-₉]+/g, (subscript) => `_${subscript.normalize('NFKC')} `)
     .replace(VULGAR_FRACTION_PATTERN, expandVulgarFraction)
     .replace(/[\uff01-\uff5e]|\ud835[\udc00-\udfff]/g, (letter) => letter.normalize('NFKC'))
-    .replace(/\*\*/g, '^')
+    .replace(/\*\*|ˆ/g, '^')
+    .replace(/⌊/g, ' floor(')
+    .replace(/⌈/g, ' ceil(')
     .replace(/[º˚]/g, '°')
     .trim();
 }

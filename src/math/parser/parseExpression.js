@@ -9,14 +9,18 @@ import { tokenizeText } from './tokenizeText.js';
 export const MAX_TEXT_LENGTH = 500;
 
 const FUNCTION_LABEL_TYPES = 'variable open variable close equals';
+const LETTER_LABEL_TYPES = 'variable equals';
 const LETTER_X_TIMES_PATTERN = /(\d) *x *(?=10 *\^)/gi;
+// 1/2×10^3 may mean 500, and 1/5×10^14 may mean 1/(5×10^14).
+const SCIENTIFIC_DIVISOR_PATTERN = /[/÷] *-?[\d.,]+ *[*×] *10 *\^ *\(?[+-]?\d/;
 
 const isVariableToken = (token) => token.type === 'variable';
 const isEqualsToken = (token) => token.type === 'equals';
+const listVariableNames = (tokens) => tokens.filter(isVariableToken).map(({ name }) => name);
 
 /** Keyboards capitalize the first letter, so `X` is x, and `A` is a where both occur. */
 function unifyVariableCase(tokens) {
-  const lowerCaseNames = ['x', ...tokens.filter(isVariableToken).map(({ name }) => name)];
+  const lowerCaseNames = ['x', ...listVariableNames(tokens)];
   return tokens.map((token) =>
     isVariableToken(token) && lowerCaseNames.includes(token.name.toLowerCase())
       ? { ...token, name: token.name.toLowerCase() }
@@ -31,16 +35,18 @@ function getLabelLength(tokens) {
     .slice(0, length)
     .map(({ type }) => type)
     .join(' ');
-  const variableNames = tokens
-    .slice(length)
-    .filter(isVariableToken)
-    .map(({ name }) => name);
-  if (length === 0 || variableNames.includes(tokens[0].name)) return 0;
+  const names = listVariableNames(tokens.slice(length));
+  if (length === 0 || names.includes(tokens[0].name)) return 0;
 
-  const isFunctionLabel = labelTypes === FUNCTION_LABEL_TYPES && tokens[0].name !== tokens[2].name;
-  const isLetterLabel =
-    labelTypes === 'variable equals' && (tokens[0].name === 'y' || variableNames.length > 0);
-  return isFunctionLabel || isLetterLabel ? length : 0;
+  if (labelTypes === FUNCTION_LABEL_TYPES) {
+    const [functionName, argumentName] = listVariableNames(tokens);
+    const isLabel = functionName !== argumentName && names.every((name) => name === argumentName);
+    return isLabel ? length : 0;
+  }
+  if (labelTypes !== LETTER_LABEL_TYPES) return 0;
+  // x = 3 and x = y² are equations of other curves than y = 3 and y = x².
+  const isLabel = tokens[0].name === 'y' || (names.length > 0 && !names.includes('y'));
+  return isLabel ? length : 0;
 }
 
 function collectVariableNames(tokens, maxVariableCount) {
@@ -90,11 +96,16 @@ export function parseExpression(text, options = {}) {
   const normalizedText = isConstantExpected
     ? normalizeText(text).replace(LETTER_X_TIMES_PATTERN, '$1*')
     : normalizeText(text);
+  if (SCIENTIFIC_DIVISOR_PATTERN.test(normalizedText)) throw new ParseError('ambiguousDivisor');
   const allTokens = unifyVariableCase(tokenizeText(normalizedText, { isIntegerExpected }));
   const tokens = isConstantExpected ? allTokens : allTokens.slice(getLabelLength(allTokens));
 
   const isEquation = tokens.some(isEqualsToken);
-  if (isEquation && !allowsEquation) throw new ParseError('unexpectedText', { text: '=' });
+  if (isEquation && !allowsEquation) {
+    // `f(x) = s` is the start of `f(x) = sin x`.
+    const code = isConstantExpected ? 'unexpectedText' : 'unexpectedEquation';
+    throw new ParseError(code, { text: '=', isUnfinished: !isConstantExpected });
+  }
   const variables = collectVariableNames(tokens, maxVariableCount).map(createSymbol);
   const syntax = isEquation ? parseEquation(tokens) : parseSide(tokens, 'missingOperand');
   const typedExpression = convertSyntax(syntax);

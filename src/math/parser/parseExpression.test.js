@@ -64,7 +64,26 @@ test.each([
   ['6.67×10^-2', 0.0667],
   ['5cos(30°)', 5 * cos(PI / 6)],
   ['(-8)^(1/3)', -2],
+  ['5 ÷ 2 1/2', 2],
+  ['log₂8', 3],
+  ['1/(2×10^3)', 0.0005],
 ])('reads %s', (text, expected) => {
+  expect(compileExpression(parseExpression(text).expression)(x)).toBeCloseTo(expected, 12);
+});
+
+test.each([
+  ['3²ˣ⁺¹', 3 ** (2 * x + 1)],
+  ['x²ᐟ³', x ** (2 / 3)],
+  ['e⁻⁰˙⁵ᵘ', exp(-0.5 * x)],
+  ['2 ³√x', 2 * x ** (1 / 3)],
+  ['−⁴√125/5', -(125 ** (1 / 4)) / 5],
+  ['|³√x − 1|', 1 - x ** (1 / 3)],
+  ['x²ᵉ⁺¹', x ** (2 * E + 1)],
+  ['x²√3', x ** 2 * sqrt(3)],
+  ['2⌈x⌉ + ⌊x⌋', 2],
+  ['≈ 9.79', 9.79],
+  ['~9.79', 9.79],
+])('reads the copied answer %s', (text, expected) => {
   expect(compileExpression(parseExpression(text).expression)(x)).toBeCloseTo(expected, 12);
 });
 
@@ -77,7 +96,15 @@ test.each([
   ['x+1)', 'unmatchedBracket'],
   ['50%', 'unexpectedText'],
   ['1:5', 'unexpectedText'],
-  ['x = 5', 'unexpectedText'],
+  ['8/3 ≈ 2.67', 'unexpectedText'],
+  ['≈', 'unexpectedText'],
+  ['x = 5', 'unexpectedEquation'],
+  ['x = y^2', 'unexpectedEquation'],
+  ['a(b) = 6c', 'unexpectedEquation'],
+  ['x^2 1/2', 'missingOperator'],
+  ['1/2 1/3', 'missingOperator'],
+  ['1/6.67×10^-11', 'ambiguousDivisor'],
+  ['2. x^2 - 9', 'malformedNumber'],
   ['5 cm', 'unknownName'],
   ['gamma(x)', 'unknownName'],
   ['x + y', 'tooManyVariables'],

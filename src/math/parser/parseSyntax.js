@@ -4,7 +4,7 @@
 //   { type: 'symbol', name }
 //   { type: 'negate' | 'degrees', operand }
 //   { type: 'add' | 'subtract' | 'multiply' | 'divide' | 'pow' | 'equation', left, right }
-//   { type: 'call', name, argument, base }, where only a logarithm may have a base
+//   { type: 'call', name, argument, base }, where `base` is that of 'log' or the index of 'root'
 import { parseWithMathjs } from '../mathjs.js';
 import { writeExplicitSource } from './writeExplicitSource.js';
 

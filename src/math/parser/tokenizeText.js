@@ -33,7 +33,7 @@ const PUNCTUATION = [
   { characters: '/÷⁄∕', type: 'operator', operator: '/' },
   { characters: '^', type: 'caret' },
   { characters: '([{', type: 'open' },
-  { characters: ')]}', type: 'close' },
+  { characters: ')]}⌋⌉', type: 'close' },
   { characters: '|', type: 'bar' },
   { characters: '°', type: 'degree' },
   { characters: '=', type: 'equals' },
@@ -67,6 +67,11 @@ function readMixedNumber([text, ...parts]) {
   ];
 }
 
+/** In a pasted `2. x² − 9`, the 2 numbers the exercise and is not a coefficient. */
+function rejectListNumber([text]) {
+  throw new ParseError('malformedNumber', { text });
+}
+
 function readNumber([text], { isIntegerExpected }) {
   const literal = { type: 'number', ...parseNumberLiteral(text, isIntegerExpected) };
   return [{ type: 'number', text, literal }];
@@ -77,18 +82,35 @@ function readLogarithmWithBase([text, subscriptBase, suffixBase]) {
   return [{ type: 'function', text, name: 'log', base: literal.digits === '10' ? null : literal }];
 }
 
+function readRootWithIndex([, index]) {
+  const base = { type: 'number', ...parseNumberLiteral(index) };
+  return [{ type: 'root', text: '√', name: 'root', base }];
+}
+
 function readPunctuation([text]) {
   const entry = PUNCTUATION.find(({ characters }) => characters.includes(text));
   if (!entry) throw new ParseError('unexpectedText', { text });
   return [{ type: entry.type, operator: entry.operator, name: entry.name, text }];
 }
 
+/** The 2 of `x^2 1/2` and of `1/2 1/3` belongs to the operator, and starts no mixed number. */
+function isAfterCaretOrSlash(tokens) {
+  const [previous, last] = [tokens[tokens.length - 2], tokens[tokens.length - 1]];
+  return ['^', '/'].includes((last?.type === 'sign' ? previous : last)?.text);
+}
+
 // The first rule that matches at the current offset applies.
 const RULES = [
   { pattern: /\s+/y, readTokens: () => [] },
-  { pattern: /(\d+) +(\d+)\/(\d+)(?![\d.,^])/y, readTokens: readMixedNumber },
+  {
+    pattern: /(\d+) +(\d+)\/(\d+)(?![\d.,^])/y,
+    readTokens: readMixedNumber,
+    isExcluded: isAfterCaretOrSlash,
+  },
+  { pattern: /^\d+\.(?=\s)/y, readTokens: rejectListNumber },
   { pattern: /[\d.][\d.,]*(?:e[+-]?\d+)?/iy, readTokens: readNumber },
   { pattern: /log(?:_(\d+)|(\d+)(?=\())/iy, readTokens: readLogarithmWithBase },
+  { pattern: /√_(\d+)/y, readTokens: readRootWithIndex },
   { pattern: /(?:(?!log(?:_|\d+\())[a-zπθ])+/iy, readTokens: readWord },
   { pattern: /log_|[^]/iuy, readTokens: readPunctuation },
 ];
@@ -97,10 +119,10 @@ export function tokenizeText(text, options) {
   const tokens = [];
   let offset = 0;
   while (offset < text.length) {
-    for (const { pattern, readTokens } of RULES) {
+    for (const { pattern, readTokens, isExcluded } of RULES) {
       pattern.lastIndex = offset;
       const match = pattern.exec(text);
-      if (match) {
+      if (match && !isExcluded?.(tokens)) {
         tokens.push(...readTokens(match, options));
         offset += match[0].length;
         break;

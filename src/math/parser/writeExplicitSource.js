@@ -86,14 +86,19 @@ function readFunctionExponent(cursor) {
   return { source, text: contentTokens.map(({ text }) => text).join('') };
 }
 
+function formatCall(cursor, { name, base }, argument) {
+  return base ? `${name}(${argument},${addLeaf(cursor, base)})` : `${name}(${argument})`;
+}
+
 function writeCall(cursor) {
-  const { name, base } = takeToken(cursor);
+  const token = takeToken(cursor);
   const exponent = peekType(cursor) === 'caret' ? readFunctionExponent(cursor) : null;
   const argument =
     peekType(cursor) === 'open' ? writeGroup(cursor) : writeNested(cursor, writeBareArgument);
 
-  if (exponent?.text === '-1' && `a${name}` in FUNCTIONS) return `a${name}(${argument})`;
-  const call = base ? `${name}(${argument},${addLeaf(cursor, base)})` : `${name}(${argument})`;
+  const inverseName = `a${token.name}`;
+  if (exponent?.text === '-1' && inverseName in FUNCTIONS) return `${inverseName}(${argument})`;
+  const call = formatCall(cursor, token, argument);
   return exponent ? `(${call}^(${exponent.source}))` : call;
 }
 
@@ -109,7 +114,7 @@ function writeOperand(cursor) {
     case 'bar':
       return `abs(${writeGroup(cursor)})`;
     case 'root':
-      return `${takeToken(cursor).name}(${writeNested(cursor, writeRadicand)})`;
+      return formatCall(cursor, takeToken(cursor), writeNested(cursor, writeRadicand));
     case 'function':
       return writeCall(cursor);
     default:

@@ -39,8 +39,13 @@ test('a blank field is incomplete, not invalid', () => {
   expect(readConstantField(' ')).toMatchObject({ isIncomplete: true, errors: {} });
 });
 
-test('records how an expression was read', () => {
-  expect(formatPlainText(readConstantField('1/2pi').readings.c)).toBe('(1/2)π');
+test.each([
+  ['1/2pi', '(1/2)π'],
+  ['sin^3(2)', 'sin³(2)'],
+  ['sin(2)^-1', '(sin(2))⁻¹'],
+  ['⁴√5', '⁴√5'],
+])('records that %s was read as %s', (text, expected) => {
+  expect(formatPlainText(readConstantField(text).readings.c)).toBe(expected);
 });
 
 test('any text gives a reading that lays out, a field error, or a blank field', () => {

@@ -3,7 +3,7 @@ import { MAX_NESTING_DEPTH } from '../../math/parser/writeExplicitSource.js';
 
 const DISPLAYED_OPERATORS = { '-': '−', '*': '×', '^': 'power sign' };
 
-const displayToken = (text) => DISPLAYED_OPERATORS[text] ?? text;
+const describeToken = (text) => DISPLAYED_OPERATORS[text] ?? text;
 
 function describeVariableCount(label, { names, maxVariableCount }) {
   const quotedNames = names.map((name) => `“${name}”`).join(', ');
@@ -12,17 +12,20 @@ function describeVariableCount(label, { names, maxVariableCount }) {
 }
 
 const DESCRIBERS = {
-  missingOperand: (label, { text }) => `${label} needs a number after the ${displayToken(text)}`,
+  missingOperand: (label, { text }) => `${label} needs a number after the ${describeToken(text)}`,
   missingLeftOperand: (label, { text }) =>
-    `${label} needs a number before the ${displayToken(text)}`,
+    `${label} needs a number before the ${describeToken(text)}`,
   missingOperator: (label, { previousText, text }) =>
     `${label} needs a sign or a power between “${previousText}” and “${text}”`,
   unmatchedBracket: (label, { text }) => `${label} has a “${text}” that was never opened`,
   unexpectedText: (label, { text }) => `${label} can't contain “${text}”`,
+  unexpectedEquation: (label) => `${label} must be a formula in one letter. Solve for y first.`,
   unknownName: (label, { text }) => `“${text}” in ${label} is not a number or a function`,
   malformedNumber: (label, { text }) => `“${text}” in ${label} is not a number`,
   ambiguousComma: (label, { text, readings }) =>
     `“${text}” in ${label} could mean ${readings[0]} or ${readings[1]}. Type the one you mean.`,
+  ambiguousDivisor: (label) =>
+    `${label} needs brackets to show whether the power of 10 is in the denominator`,
   tooManyVariables: describeVariableCount,
   tooLong: (label) => `${label} can have at most ${MAX_TEXT_LENGTH} characters`,
   tooDeep: (label) =>

@@ -6,6 +6,8 @@ import {
   formatSymbolName,
 } from './latexHelpers.js';
 
+const TRIGONOMETRIC_NAME_PATTERN = /^(sin|cos|tan|cot|sec|csc)h?$/;
+
 const isSum = ({ type }) => type === 'add' || type === 'subtract';
 
 function formatNumber({ digits }) {
@@ -44,9 +46,20 @@ function formatCall({ name, argument, base }) {
   const latex = formatSyntax(argument);
   if (name === 'sqrt') return `\\sqrt{${latex}}`;
   if (name === 'cbrt') return `\\sqrt[3]{${latex}}`;
+  if (name === 'root') return `\\sqrt[${base.digits}]{${latex}}`;
   if (name === 'exp') return `e^{${latex}}`;
   if (base) return `\\log_{${formatSyntax(base)}}(${latex})`;
   return formatDelimitedCall(name, latex) ?? `${formatFunctionName(name)}(${latex})`;
+}
+
+/** sin³(x), but (sin(x))⁻¹, because sin⁻¹ is the inverse function. */
+function formatPower({ left, right }) {
+  const exponent = formatSyntax(right);
+  return left.type === 'call' &&
+    TRIGONOMETRIC_NAME_PATTERN.test(left.name) &&
+    /^\d+$/.test(exponent)
+    ? `${formatFunctionName(left.name)}^{${exponent}}(${formatSyntax(left.argument)})`
+    : `${formatBase(left)}^{${exponent}}`;
 }
 
 const FORMATTERS = {
@@ -60,7 +73,7 @@ const FORMATTERS = {
   subtract: ({ left, right }) => `${formatSyntax(left)} - ${formatRightOperand(right)}`,
   multiply: formatProduct,
   divide: formatQuotient,
-  pow: ({ left, right }) => `${formatBase(left)}^{${formatSyntax(right)}}`,
+  pow: formatPower,
   equation: ({ left, right }) => `${formatSyntax(left)} = ${formatSyntax(right)}`,
   call: formatCall,
 };
