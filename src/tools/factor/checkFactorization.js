@@ -63,13 +63,13 @@ function findCommonInteger(factor) {
   return factor.type === 'sum' && isInteger(divisor) && divisor.n > 1n ? divisor.n : null;
 }
 
-function judgeCompleteness(factors, { variable }, result, format) {
+function judgeCompleteness(factors, result, format) {
   const createPartialCheck = (advice, factor) => ({
     verdict: 'partial',
     message: `Equivalent, but not fully factored. ${advice}`,
     expr: formatLatex(factor, format),
   });
-  const quadraticFactor = factors.find((factor) => getDegreeBound(factor, variable) === 2);
+  const quadraticFactor = factors.find((factor) => getDegreeBound(factor, result.variable) === 2);
   if (quadraticFactor && result.hasRationalRoots) {
     return createPartialCheck('This part factors further:', quadraticFactor);
   }
@@ -82,10 +82,10 @@ function judgeCompleteness(factors, { variable }, result, format) {
   return { verdict: 'correct', message: `Correct. It is equivalent and fully factored${scope}.` };
 }
 
-/** Returns the answer check for `problem.studentAnswer`, or null if that is blank. */
-export function checkFactorization(problem, result, format) {
-  const variables = [problem.variable, problem.secondVariable].filter(Boolean);
-  const text = problem.studentAnswer.replace(EQUALS_ZERO_PATTERN, '');
+/** Returns the answer check for `result.studentAnswer`, or null if that is blank. */
+export function checkFactorization(result, format) {
+  const variables = [result.variable, result.secondVariable].filter(Boolean);
+  const text = result.studentAnswer.replace(EQUALS_ZERO_PATTERN, '');
 
   return checkStudentAnswer(text, variables, ({ typedExpression, expression, hasDecimals }) => {
     const answerFormat = { ...format, useDecimals: format.useDecimals || hasDecimals };
@@ -96,9 +96,9 @@ export function checkFactorization(problem, result, format) {
           'Not a factorization. The factors must be polynomials that multiply to a quadratic.',
       };
     }
-    const counterexample = findCounterexample(expression, problem, variables);
+    const counterexample = findCounterexample(expression, result, variables);
     return counterexample
       ? describeCounterexample(counterexample, variables, answerFormat)
-      : judgeCompleteness(listTypedFactors(typedExpression), problem, result, answerFormat);
+      : judgeCompleteness(listTypedFactors(typedExpression), result, answerFormat);
   });
 }

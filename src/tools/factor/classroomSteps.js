@@ -4,12 +4,10 @@ import { createAbsoluteValue, createProduct } from '../../math/expression/constr
 import { ONE, ZERO, areEqual, hasNegativeCoefficient } from '../../math/expression/nodes.js';
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import { formatOperand, formatValue } from '../../typesetting/latex/formatValue.js';
-import { joinEqualities } from '../../typesetting/latex/latexHelpers.js';
+import { formatRaised } from '../../typesetting/latex/latexHelpers.js';
 import { createCheckStep, createOpeningSteps } from './sharedSteps.js';
 
-function formatSquare(term) {
-  return /^([\d.]+|[a-z]|\\theta )$/i.test(term) ? `${term}^2` : `(${term})^2`;
-}
+const formatSquare = (term) => formatRaised(term, 2);
 
 function createPairStep([first, second], sum, { format }, productHint = '') {
   const [productLatex, sumLatex] = [createProduct(first, second), sum].map((value) =>
@@ -22,49 +20,46 @@ function createPairStep([first, second], sum, { format }, productHint = '') {
   };
 }
 
-function formatFactorization({ reduced, linearFactors }, notation) {
-  return joinEqualities(
-    notation.formatQuadratic(reduced),
-    notation.formatLinearFactors(linearFactors),
-  );
+function formatFactorization({ reducedForm, linearFactors }) {
+  return `${reducedForm} = ${linearFactors}`;
 }
 
-/** Returns the terms p and q of a linear factor p ± q. */
+/** Returns the terms A and B of a linear factor A ± B. */
 function formatFactorTerms({ linearFactors: [{ slope, intercept }] }, { x, y, formatTerms }) {
   return [formatTerms([slope, x]), formatTerms([createAbsoluteValue(intercept), y])];
 }
 
 function createSharedVariableSteps(result, notation) {
   const text = `Both terms contain ${formatPlainText(notation.x)}, so pull it out.`;
-  return [{ text, expr: formatFactorization(result, notation) }];
+  return [{ text, expr: formatFactorization(notation) }];
 }
 
 function createDifferenceOfSquaresSteps(result, notation) {
-  const [p, q] = formatFactorTerms(result, notation);
+  const [first, second] = formatFactorTerms(result, notation);
   return [
     {
       text: 'Write each term as a square.',
-      expr: `${notation.formatQuadratic(result.reduced)} = ${formatSquare(p)} - ${formatSquare(q)}`,
+      expr: `${notation.reducedForm} = ${formatSquare(first)} - ${formatSquare(second)}`,
     },
     {
-      text: 'A difference of squares, p² − q², is (p + q)(p − q).',
-      expr: formatFactorization(result, notation),
+      text: 'A difference of squares, A² − B², is (A + B)(A − B).',
+      expr: formatFactorization(notation),
     },
   ];
 }
 
 function createPerfectSquareSteps(result, notation) {
-  const [p, q] = formatFactorTerms(result, notation);
+  const [first, second] = formatFactorTerms(result, notation);
   const [operator, sign] = hasNegativeCoefficient(result.reduced.b) ? ['-', '−'] : ['+', '+'];
-  const pattern = `${formatSquare(p)} ${operator} 2 \\cdot ${p} \\cdot ${q} + ${formatSquare(q)}`;
+  const pattern = `${formatSquare(first)} ${operator} 2 \\cdot ${first} \\cdot ${second} + ${formatSquare(second)}`;
   return [
     {
       text: 'The first and last terms are squares, and the middle term is twice the product of their square roots.',
-      expr: `${notation.formatQuadratic(result.reduced)} = ${pattern}`,
+      expr: `${notation.reducedForm} = ${pattern}`,
     },
     {
-      text: `A perfect square, p² ${sign} 2pq + q², is (p ${sign} q)².`,
-      expr: formatFactorization(result, notation),
+      text: `A perfect square, A² ${sign} 2AB + B², is (A ${sign} B)².`,
+      expr: formatFactorization(notation),
     },
   ];
 }
@@ -73,12 +68,12 @@ function createFactorPairSteps(result, notation) {
   const pair = result.linearFactors.map(({ intercept }) => intercept);
   return [
     createPairStep(pair, result.reduced.b, notation),
-    { text: 'Put one number in each bracket.', expr: formatFactorization(result, notation) },
+    { text: 'Put one number in each bracket.', expr: formatFactorization(notation) },
   ];
 }
 
 function createGroupingSteps(result, notation) {
-  const { x, y, formatTerms, formatQuadratic, formatLinearFactor, formatLinearFactors } = notation;
+  const { x, y, formatTerms, formatQuadratic, formatLinearFactor } = notation;
   const [first, second] = result.linearFactors;
   const pair = [
     createProduct(second.slope, first.intercept),
@@ -94,7 +89,7 @@ function createGroupingSteps(result, notation) {
     },
     {
       text: 'Pull out the bracket that they share.',
-      expr: formatLinearFactors(result.linearFactors),
+      expr: notation.linearFactors,
     },
   ];
 }
@@ -109,20 +104,16 @@ function selectMethod({ reduced, discriminantSign }) {
 }
 
 /** Returns `{ label, steps }`, or null if no classroom method applies. */
-export function createClassroomMethod(problem, result, notation) {
-  const isMonomial = areEqual(problem.b, ZERO) && areEqual(problem.c, ZERO);
-  if (!result.hasRationalRoots || isMonomial) return null;
+export function createClassroomMethod(result, notation) {
+  if (!result.hasRationalRoots || result.isMonomial) return null;
 
   const [label, createMethodSteps] = selectMethod(result);
-  const steps = [
-    ...createOpeningSteps(problem, result, notation),
-    ...createMethodSteps(result, notation),
-  ];
+  const steps = [...createOpeningSteps(result, notation), ...createMethodSteps(result, notation)];
   if (!areEqual(result.commonFactor, ONE)) {
     steps.push({
       text: 'Put the common factor back in front.',
-      expr: notation.formatFactoredForm(result),
+      expr: notation.factoredForm,
     });
   }
-  return { label, steps: [...steps, createCheckStep(problem, result, notation)] };
+  return { label, steps: [...steps, createCheckStep(result, notation)] };
 }

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 
 import { defineChoiceInput, defineTextInput } from '../shared/inputSchemas.js';
-import { checkFactorization } from './checkFactorization.js';
 import { explainFactor } from './explainFactor.js';
 import { parseFactorInputs } from './parseFactorInputs.js';
 import { solveFactor } from './solveFactor.js';
@@ -16,14 +15,7 @@ export const factorTool = {
     studentAnswer: defineTextInput(),
   }),
   inputsKeptOnClear: ['mode'],
-  parseInputs: (inputs, reader) => ({
-    ...parseFactorInputs(inputs, reader),
-    studentAnswer: inputs.studentAnswer,
-  }),
+  parseInputs: parseFactorInputs,
   solve: solveFactor,
-  explain: (problem, result, format) => ({
-    ...explainFactor(problem, result, format),
-    variableName: problem.variable.name,
-    answerCheck: checkFactorization(problem, result, format),
-  }),
+  explain: explainFactor,
 };

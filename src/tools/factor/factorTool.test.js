@@ -14,6 +14,8 @@ function runFactor(input) {
 }
 
 const getTileTexts = ({ answer }) => answer.tiles.map(({ expr }) => formatPlainText(expr));
+const getStepFormulas = ({ explanation }) =>
+  explanation.steps.map(({ expr }) => formatPlainText(expr));
 const evaluateText = (text, x) => compileExpression(parseExpression(text).typedExpression)(x);
 
 test.each([
@@ -32,6 +34,12 @@ test.each([
   ['y^2-x^2', '(y + x)(y − x)'],
   ['x^2-(1+√2)x+√2', '(x − 1)(x − √2)'],
   ['(x+1)^3-x^3-1', '3x(x + 1)'],
+  ['6=x^2+x', '(x + 3)(x − 2)'],
+  ['4x^2-3', '(2x + √3)(2x − √3)'],
+  ['√2x^2+7x+5√2', '(√2 x + 5)(x + √2)'],
+  ['4√3x^2+5x-2√3', '(√3 x + 2)(4x − √3)'],
+  ['2x^2+3x-4', '2(x + (3 + √41)/4)(x + (3 − √41)/4)'],
+  ['x^2-3x+1', '(x − (3 − √5)/2)(x − (3 + √5)/2)'],
 ])('factors %j as %s', (input, expected) => {
   expect(runFactor(input).summary).toBe(expected);
 });
@@ -55,15 +63,17 @@ test.each([
   ],
   [
     [1, -2, -1],
-    ['Δ = 8', 'x = 1 ± √2; x ≈ −0.41, x ≈ 2.41'],
+    ['Δ = 8', 'x = 1 ± √2; x ≈ −0.41 or 2.41'],
   ],
+  ['x^2-8', ['Δ = 32', 'x = ±2√2; x ≈ ±2.83']],
+  ['x^2-2√3x+3', ['Δ = 0', 'x = √3 ≈ 1.73']],
   ['5a^2-26a=24', ['Δ = 1156', 'a = −4/5, a = 6']],
 ])('gives the discriminant and the roots of %j', (input, expected) => {
   expect(getTileTexts(runFactor(input))).toEqual(expected);
 });
 
 test('keeps the small root of a quadratic with a huge middle coefficient', () => {
-  expect(getTileTexts(runFactor([1, 1e9, 1]))[1]).toContain('x ≈ −1.00 × 10⁻⁹');
+  expect(getTileTexts(runFactor([1, 1e9, 1]))[1]).toContain('or −1.00 × 10⁻⁹');
 });
 
 test('says "No real factors" for a negative discriminant', () => {
@@ -72,6 +82,34 @@ test('says "No real factors" for a negative discriminant', () => {
 
 test('says that irrational roots do not factor over the integers', () => {
   expect(runFactor([1, -2, -1]).answer.notes[0]).toContain('does not factor over the integers');
+});
+
+test.each([
+  ['2x^2-16', '2(x² − 8)'],
+  ['2x^2+4x+10', '2(x² + 2x + 5)'],
+])('gives the integer factorization of %s as %s', (expression, expected) => {
+  expect(runFactor(expression).answer.notes).toEqual([expect.stringContaining(expected)]);
+});
+
+test('does not factor or expand a single term', () => {
+  expect(getStepFormulas(runFactor([2, 0, 0]))).toEqual([
+    '2x²',
+    'Δ = b² − 4ac = 0² − 4 · 2 · 0 = 0',
+    'x = −b/(2a) = 0/4 = 0',
+  ]);
+});
+
+test('names the coefficients A, B and C if the variable is a', () => {
+  expect(getStepFormulas(runFactor('a^2-5a+6'))[0]).toContain('A = 1, B = −5, C = 6; Δ = B² − 4AC');
+});
+
+test('expands conjugate factors as a difference of squares', () => {
+  expect(getStepFormulas(runFactor([1, -2, -1])).at(-1)).toContain('= (x − 1)² − 2 =');
+});
+
+test('writes no equals sign in steps that show rounded coefficients', () => {
+  const outcome = runFactor(['7'.repeat(30), `-${'9'.repeat(30)}`, 1]);
+  expect(getStepFormulas(outcome).join()).not.toContain('=');
 });
 
 test.each([[[0, 2, 1]], ['x^3'], ['x^1000'], ['(x^2-1)/x'], ['x^3/x'], ['x^2-x^2+x'], ['7']])(

@@ -5,50 +5,39 @@ import {
 } from '../../typesetting/latex/formatQuadraticRoots.js';
 import { formatDecimal, formatExact } from '../../typesetting/latex/formatValue.js';
 
-const SEPARATOR = ',\\ ';
-
-function formatRoundedRoot(root, { x, y, format }) {
-  return `${x} \\approx ${formatDecimal(root, format.decimals)} ${y}`;
-}
-
-function formatRealRoot(root, notation) {
-  const { x, y, format, formatTerms } = notation;
-  return formatExact(root, format)
-    ? `${x} = ${formatTerms([root, y])}`
-    : formatRoundedRoot(root, notation);
+/** x = 2, or x = √2 ≈ 1.41 */
+function formatSingleRoot(root, { x, y, format, formatTerms }) {
+  const exact = formatExact(root, format) && `${x} = ${formatTerms([root, y])}`;
+  if (exact && isRationalNode(root)) return exact;
+  const rounded = `\\approx ${formatDecimal(root, format.decimals)} ${y}`;
+  return exact ? `${exact} \\secondary{${rounded}}` : `${x} ${rounded}`;
 }
 
 function appendSecondVariable(pair, { center }, { y }) {
   return y && !areEqual(center, ZERO) ? `(${pair}) ${y}` : `${pair} ${y}`;
 }
 
-function formatExactRoots(result, notation) {
-  const isConjugatePair = result.discriminantSign > 0 && isRationalNode(result.center);
-  if (result.discriminantSign >= 0 && !isConjugatePair) {
-    return result.realRoots.map((root) => formatRealRoot(root, notation)).join(SEPARATOR);
+/** −0.41 or 2.41, ±2.83, or −0.50 ± 0.87i */
+function formatRoundedPair(result, notation) {
+  const { decimals } = notation.format;
+  if (result.discriminantSign < 0) {
+    return appendSecondVariable(formatComplexDecimals(result, decimals), result, notation);
   }
-  const pair = formatRootPair(result, notation.format);
-  return pair && `${notation.x} = ${appendSecondVariable(pair, result, notation)}`;
+  const [first, second] = result.realRoots.map(
+    (root) => `${formatDecimal(root, decimals)} ${notation.y}`,
+  );
+  return areEqual(result.center, ZERO) ? `\\pm ${second}` : `${first} \\text{ or } ${second}`;
 }
 
-function formatRoundedRoots(result, notation) {
-  if (result.discriminantSign >= 0) {
-    const irrationalRoots = result.realRoots.filter((root) => !isRationalNode(root));
-    return irrationalRoots.map((root) => formatRoundedRoot(root, notation)).join(SEPARATOR);
-  }
-  const pair = formatComplexDecimals(result, notation.format.decimals);
-  return `${notation.x} \\approx ${appendSecondVariable(pair, result, notation)}`;
-}
-
-/** The exact roots, and their decimals on a second line where they are irrational. */
+/** The exact roots, with their decimals where they are irrational. */
 export function formatRoots(result, notation) {
-  if (result.hasRationalRoots) {
-    return result.realRoots.map((root) => formatRealRoot(root, notation)).join(SEPARATOR);
+  const { discriminantSign, hasRationalRoots, center, offset, realRoots } = result;
+  if (discriminantSign >= 0 && (hasRationalRoots || !isRationalNode(center))) {
+    return realRoots.map((root) => formatSingleRoot(root, notation)).join(',\\ ');
   }
-  const exact = formatExactRoots(result, notation);
-  const rounded = formatRoundedRoots(result, notation);
-  if (exact === null || exact === rounded) return rounded;
-  return [result.center, result.offset].every(isRationalNode)
-    ? exact
-    : `${exact} \\\\ \\secondary{${rounded}}`;
+  const rounded = `${notation.x} \\approx ${formatRoundedPair(result, notation)}`;
+  const pair = formatRootPair(result, notation.format);
+  if (pair === null) return rounded;
+  const exact = `${notation.x} = ${appendSecondVariable(pair, result, notation)}`;
+  return [center, offset].every(isRationalNode) ? exact : `${exact} \\\\ \\secondary{${rounded}}`;
 }

@@ -1,120 +1,128 @@
 import { createNegation, createProduct } from '../../math/expression/constructors.js';
-import { ONE, areEqual } from '../../math/expression/nodes.js';
+import { ONE, areEqual, isIntegerNode, isRationalNode } from '../../math/expression/nodes.js';
 import { formatDiscriminantSubstitution } from '../../typesetting/latex/formatQuadraticRoots.js';
 import { formatEquation, formatOperand, formatValue } from '../../typesetting/latex/formatValue.js';
 import { formatFraction, joinEqualities } from '../../typesetting/latex/latexHelpers.js';
 import { formatRoots } from './formatRoots.js';
 import { createCheckStep, createOpeningSteps } from './sharedSteps.js';
 
-const QUADRATIC_FORMULA = '\\frac{-b \\pm \\sqrt{\\Delta}}{2a}';
+/** The coefficients are A, B and C where the problem itself uses a, b or c. */
+function getCoefficientNames({ x, y }) {
+  const names = ['a', 'b', 'c'];
+  return names.includes(x) || names.includes(y) ? ['A', 'B', 'C'] : names;
+}
 
-/** (−b `operator` `radical`)/2a with the values of a and b. */
-function formatRootFraction({ a, b }, operator, radical, format) {
-  const numerator = `${formatValue(createNegation(b), format)} ${operator} ${radical}`;
+function createDiscriminantStep(result, notation) {
+  const { format } = notation;
+  const [a, b, c] = getCoefficientNames(notation);
+  const formula = `\\Delta = ${b}^2 - 4${a}${c} = ${formatDiscriminantSubstitution(result, format)}`;
+  const expr = formatEquation(formula, result.discriminant, format);
+  const isReduced = !result.isMonomial && !areEqual(result.commonFactor, ONE);
+  const text = `Work out the discriminant${isReduced ? ' from the original coefficients' : ''}.`;
+  if (!result.syntax) return { text, expr };
+
+  const coefficients = Object.entries({ [a]: result.a, [b]: result.b, [c]: result.c }).map(
+    ([name, value]) => `${name} = ${formatValue(value, format)}`,
+  );
+  return { text, expr: `${coefficients.join(',\\quad ')} \\\\ ${expr}` };
+}
+
+/** (−b + `radicalTerm`)/2a with the values of a and b. */
+function formatRootFraction({ a, b }, radicalTerm, format) {
+  const numerator = `${formatValue(createNegation(b), format)} ${radicalTerm}`;
   return formatFraction(numerator, formatValue(createProduct(2, a), format));
 }
 
-function formatQuadraticFormula(problem, result, { x, y, format, formatTerms }) {
-  const simplifiedRadical =
-    result.discriminantSign < 0
-      ? formatTerms([result.discriminantRoot, 'i'])
-      : formatOperand(result.discriminantRoot, format);
-  const radicals = [`\\sqrt{${formatValue(result.discriminant, format)}}`, simplifiedRadical];
-  const fractions = radicals.map((radical) => formatRootFraction(problem, '\\pm', radical, format));
-  // The general formula would be confusing where the problem itself uses a or b as a variable.
-  const generalForms = /^[ab]$/.test(x) || /^[ab]$/.test(y) ? [] : [QUADRATIC_FORMULA];
-  return joinEqualities(x, ...[...generalForms, ...fractions].map((side) => `${side} ${y}`));
+/** Returns √Δ as substituted, and simplified. */
+function formatRadicals({ discriminant, discriminantSign, discriminantRoot }, notation) {
+  const substituted = `\\sqrt{${formatValue(discriminant, notation.format)}}`;
+  if (discriminantSign < 0) return [substituted, notation.formatTerms([discriminantRoot, 'i'])];
+  // 0.2√10735 is no simpler than √429.4.
+  const isFraction = isRationalNode(discriminant) && !isIntegerNode(discriminant);
+  const isSimplest = isFraction && notation.format.useDecimals && !isRationalNode(discriminantRoot);
+  return [substituted, isSimplest ? substituted : formatOperand(discriminantRoot, notation.format)];
+}
+
+function formatQuadraticFormula(result, radicals, notation) {
+  const { x, y, format } = notation;
+  const [a, b] = getCoefficientNames(notation);
+  const sides = [
+    formatFraction(`-${b} \\pm \\sqrt{\\Delta}`, `2${a}`),
+    ...radicals.map((radical) => formatRootFraction(result, `\\pm ${radical}`, format)),
+  ];
+  return joinEqualities(x, ...sides.map((side) => `${side} ${y}`));
 }
 
 function formatRootValue(leftSide, fraction, root, { y, format, formatTerms }) {
-  if (y) return joinEqualities(leftSide, `${fraction} ${y}`, formatTerms([root, y]));
   const isSimplified = joinEqualities(fraction, formatValue(root, format)) === fraction;
-  return formatEquation(isSimplified ? leftSide : `${leftSide} = ${fraction}`, root, format);
+  const sides = isSimplified ? leftSide : `${leftSide} = ${fraction} ${y}`;
+  return y ? `${sides} = ${formatTerms([root, y])}` : formatEquation(sides, root, format);
 }
 
-function createTwoRootSteps(problem, result, notation) {
-  const { x, format } = notation;
-  const radical = formatOperand(result.discriminantRoot, format);
-  // The minus sign gives the smaller root only if a is positive.
-  const signs = result.opensUpward ? ['minus', 'plus'] : ['plus', 'minus'];
+function createTwoRootSteps(result, notation) {
+  const radicals = formatRadicals(result, notation);
   const rootSteps = result.realRoots.map((root, index) => {
-    const fraction = formatRootFraction(
-      problem,
-      signs[index] === 'plus' ? '+' : '-',
-      radical,
-      format,
-    );
+    // The minus sign gives the smaller root only if a is positive.
+    const [sign, operator] = result.opensUpward === (index === 0) ? ['minus', '-'] : ['plus', '+'];
+    const fraction = formatRootFraction(result, `${operator} ${radicals[1]}`, notation.format);
     return {
-      text: `Take the ${signs[index]} sign for the ${index === 0 ? 'first' : 'second'} root.`,
-      expr: formatRootValue(`${x}_${index + 1}`, fraction, root, notation),
+      text: `Take the ${sign} sign for the ${index === 0 ? 'first' : 'second'} root.`,
+      expr: formatRootValue(`${notation.x}_${index + 1}`, fraction, root, notation),
     };
   });
-  const expr = formatQuadraticFormula(problem, result, notation);
+  const expr = formatQuadraticFormula(result, radicals, notation);
   return [{ text: 'Δ is positive, so there are two real roots.', expr }, ...rootSteps];
 }
 
-function createRepeatedRootStep(problem, result, notation) {
-  const fraction = formatRootFraction(problem, '', '', notation.format);
-  return {
-    text: 'Δ is 0, so there is one repeated root: −b divided by 2a.',
-    expr: formatRootValue(notation.x, fraction, result.center, notation),
-  };
+function createRepeatedRootSteps(result, notation) {
+  const { x, y, format } = notation;
+  const [a, b] = getCoefficientNames(notation);
+  const formula = `${x} = ${formatFraction(`-${b}`, `2${a}`)} ${y}`;
+  const fraction = formatRootFraction(result, '', format);
+  const expr = formatRootValue(formula, fraction, result.center, notation);
+  return [{ text: 'Δ is 0, so there is one repeated root.', expr }];
 }
 
-function createComplexRootSteps(problem, result, notation) {
+function createComplexRootSteps(result, notation) {
   return [
     {
       text: 'Δ is negative, so there are no real roots and no real factors. The square root of a negative number is a multiple of i.',
-      expr: formatQuadraticFormula(problem, result, notation),
+      expr: formatQuadraticFormula(result, formatRadicals(result, notation), notation),
     },
     { text: 'Simplify to get the two complex roots.', expr: formatRoots(result, notation) },
   ];
 }
 
-function createFactorStep(problem, result, { formatQuadratic, formatFactoredForm }) {
+function createFactorStep(result, { standardForm, factoredForm }) {
+  const { discriminantSign, linearFactors, leadingFactor, hasRationalRoots } = result;
   const sentences = [
-    result.discriminantSign === 0
+    discriminantSign === 0
       ? 'A repeated root gives the same factor twice.'
       : 'Each root gives one factor.',
   ];
-  if (result.linearFactors.some(({ slope }) => !areEqual(slope, ONE))) {
-    sentences.push('Multiply a factor by the denominator of its root to clear the fraction.');
-  }
-  if (!areEqual(result.leadingFactor, ONE)) {
+  if (linearFactors.some(({ slope }) => !areEqual(slope, ONE))) {
     sentences.push(
-      `Keep the ${result.hasRationalRoots ? 'common factor' : 'leading coefficient'} in front.`,
+      hasRationalRoots
+        ? 'Multiply a factor by the denominator of its root to clear the fraction.'
+        : 'Share the leading coefficient between the factors to clear the fractions.',
     );
   }
-  return {
-    text: sentences.join(' '),
-    expr: joinEqualities(formatQuadratic(problem), formatFactoredForm(result)),
-  };
+  if (!areEqual(leadingFactor, ONE)) {
+    const isCommon = hasRationalRoots || !areEqual(leadingFactor, result.a);
+    sentences.push(`Keep the ${isCommon ? 'common factor' : 'leading coefficient'} in front.`);
+  }
+  return { text: sentences.join(' '), expr: `${standardForm} = ${factoredForm}` };
 }
 
-/** The steps through the discriminant and the quadratic formula. */
-export function createFormulaSteps(problem, result, notation) {
-  const { format } = notation;
-  const substitution = `\\Delta = b^2 - 4ac = ${formatDiscriminantSubstitution(problem, format)}`;
-  const steps = [
-    ...createOpeningSteps(problem, result, notation),
-    {
-      text: areEqual(result.commonFactor, ONE)
-        ? 'Work out the discriminant.'
-        : 'Work out the discriminant from the original coefficients.',
-      expr: formatEquation(substitution, result.discriminant, format),
-    },
-  ];
-  if (result.discriminantSign < 0)
-    return [...steps, ...createComplexRootSteps(problem, result, notation)];
+const ROOT_STEP_BUILDERS = [createComplexRootSteps, createRepeatedRootSteps, createTwoRootSteps];
 
-  const rootSteps =
-    result.discriminantSign === 0
-      ? [createRepeatedRootStep(problem, result, notation)]
-      : createTwoRootSteps(problem, result, notation);
-  return [
-    ...steps,
-    ...rootSteps,
-    createFactorStep(problem, result, notation),
-    createCheckStep(problem, result, notation),
+/** The steps through the discriminant and the quadratic formula. */
+export function createFormulaSteps(result, notation) {
+  const steps = [
+    ...createOpeningSteps(result, notation),
+    createDiscriminantStep(result, notation),
+    ...ROOT_STEP_BUILDERS[result.realRoots.length](result, notation),
   ];
+  if (result.discriminantSign < 0 || result.isMonomial) return steps;
+  return [...steps, createFactorStep(result, notation), createCheckStep(result, notation)];
 }

@@ -1,7 +1,8 @@
 import { getConstantSign } from '../../math/expression/approximateConstant.js';
-import { simplifyConstant } from '../../math/expression/constantArithmetic.js';
+import { multiplyConstants, simplifyConstant } from '../../math/expression/constantArithmetic.js';
 import { createPower, createQuotient } from '../../math/expression/constructors.js';
 import { containsNode, createSymbol, getTerms } from '../../math/expression/nodes.js';
+import { convertSyntax } from '../../math/parser/convertSyntax.js';
 import { getCoefficients, getDegreeBound } from '../../math/polynomial/getCoefficients.js';
 
 const NOT_QUADRATIC = 'Not quadratic';
@@ -43,8 +44,19 @@ function matchQuadratic(expression, [variable, secondVariable]) {
   };
 }
 
+/** The terms of 6 = x² + x move to the right side, where the square is positive. */
+function orientEquation(quadratic, syntax) {
+  const isReversed =
+    syntax.type === 'equation' &&
+    getConstantSign(quadratic.a) < 0 &&
+    getDegreeBound(convertSyntax(syntax.right), quadratic.variable) >= 2;
+  if (!isReversed) return quadratic;
+  const [a, b, c] = ['a', 'b', 'c'].map((name) => multiplyConstants(-1, quadratic[name]));
+  return { ...quadratic, a, b, c };
+}
+
 function parseQuadraticExpression(reader) {
-  const options = { label: 'The expression', maxVariableCount: 2, allowsEquation: true };
+  const options = { label: 'Expression', maxVariableCount: 2, allowsEquation: true };
   const parsed = reader.readExpression('expression', options);
   if (!parsed) return null;
 
@@ -65,12 +77,12 @@ function parseQuadraticExpression(reader) {
     return reader.addError('expression', message, { isUnfinished: isTwoLetterQuadratic });
   }
   // y² − x² is a quadratic in y, which needs no leading minus sign.
-  return { ...(matches.find(({ a }) => getConstantSign(a) > 0) ?? matches[0]), syntax };
+  const quadratic = matches.find(({ a }) => getConstantSign(a) > 0) ?? matches[0];
+  return { ...orientEquation(quadratic, syntax), syntax };
 }
 
-/** Returns `{ a, b, c, variable }`, with `secondVariable` and `syntax` where they were typed. */
-export function parseFactorInputs(inputs, reader) {
-  return inputs.mode === 'coefficients'
-    ? parseCoefficients(reader)
-    : parseQuadraticExpression(reader);
+/** Returns `{ a, b, c, variable, studentAnswer }`, with `secondVariable` and `syntax` if typed. */
+export function parseFactorInputs({ mode, studentAnswer }, reader) {
+  const parseQuadratic = mode === 'coefficients' ? parseCoefficients : parseQuadraticExpression;
+  return { ...parseQuadratic(reader), studentAnswer };
 }

@@ -1,14 +1,37 @@
 import { getConstantSign } from '../../math/expression/approximateConstant.js';
 import { divideConstants } from '../../math/expression/constantArithmetic.js';
-import { createProduct } from '../../math/expression/constructors.js';
-import { ONE, convertToNode, isIntegerNode, isRationalNode } from '../../math/expression/nodes.js';
+import { createProduct, createSquareRoot } from '../../math/expression/constructors.js';
+import {
+  ONE,
+  convertToNode,
+  isIntegerNode,
+  isRationalNode,
+  splitCoefficient,
+} from '../../math/expression/nodes.js';
+import { isInteger } from '../../math/numbers/rational.js';
 import { getContent } from '../../math/polynomial/polynomial.js';
 import { solveQuadratic } from '../../math/polynomial/solveQuadratic.js';
 
-/** False for x² − 1.4x + 0.49, which reads better as (x − 0.7)² than as 0.01(10x − 7)². */
-function usesIntegerFactors({ a, b, c }) {
-  if (![a, b, c].every(isRationalNode)) return false;
-  return !isIntegerNode(a) || [b, c].every(isIntegerNode);
+const hasIntegerCoefficient = (node) => isInteger(splitCoefficient(node).coefficient);
+
+/**
+ * Returns the coefficient of x that clears the fraction from each root's factor: 3 for the root
+ * 2/3, and √3 for the root √6/3.
+ */
+function findSlopes({ a, b, c }, roots) {
+  // x² − 1.4x + 0.49 reads better as (x − 0.7)² than as 0.01(10x − 7)².
+  const keepsFractions = hasIntegerCoefficient(a) && ![b, c].every(hasIntegerCoefficient);
+  const squares = roots.map((root) => createProduct(root, root));
+  const clearsFractions =
+    !keepsFractions &&
+    squares.every(isRationalNode) &&
+    (hasIntegerCoefficient(a) || roots.every(isRationalNode));
+  return squares.map((square) => (clearsFractions ? createSquareRoot(square.value.d) : ONE));
+}
+
+function findIntegerContent({ a, b, c }) {
+  if (![a, b, c].every(isIntegerNode)) return ONE;
+  return convertToNode(getContent([c.value, b.value, a.value]));
 }
 
 /**
@@ -21,34 +44,28 @@ export function solveFactor(problem) {
   const { a, b, c } = problem;
   const solution = solveQuadratic(a, b, c);
   const { realRoots } = solution;
-  const hasIntegerForm = usesIntegerFactors(problem);
   const hasRationalRoots = realRoots.length > 0 && realRoots.every(isRationalNode);
 
-  const divisor = hasIntegerForm ? convertToNode(getContent([c.value, b.value, a.value])) : a;
-  // Pulling 0.1 out of −4.9t² + 10t + 2 would not help, because its roots are irrational.
-  const commonFactor = hasRationalRoots || [a, b, c].every(isIntegerNode) ? divisor : ONE;
-  const reduced = {
-    a: divideConstants(a, commonFactor),
-    b: divideConstants(b, commonFactor),
-    c: divideConstants(c, commonFactor),
-  };
-
-  const rootsWithMultiplicity = realRoots.length === 1 ? [realRoots[0], realRoots[0]] : realRoots;
-  const linearFactors = rootsWithMultiplicity.map((root) => {
-    const slope = hasIntegerForm && hasRationalRoots ? convertToNode(root.value.d) : ONE;
-    return { slope, intercept: createProduct(-1, slope, root) };
-  });
-
-  const leadingFactor = hasRationalRoots ? commonFactor : a;
-  const opensUpward = getConstantSign(a) > 0;
+  const roots = realRoots.length === 1 ? [realRoots[0], realRoots[0]] : realRoots;
+  const slopes = findSlopes(problem, roots);
+  const leadingFactor = divideConstants(a, createProduct(...slopes));
+  const commonFactor = hasRationalRoots ? leadingFactor : findIntegerContent(problem);
   return {
     ...problem,
     ...solution,
-    opensUpward,
+    opensUpward: getConstantSign(a) > 0,
+    isMonomial: getConstantSign(b) === 0 && getConstantSign(c) === 0,
     hasRationalRoots,
     commonFactor,
-    reduced,
-    linearFactors,
+    reduced: {
+      a: divideConstants(a, commonFactor),
+      b: divideConstants(b, commonFactor),
+      c: divideConstants(c, commonFactor),
+    },
+    linearFactors: slopes.map((slope, index) => ({
+      slope,
+      intercept: createProduct(-1, slope, roots[index]),
+    })),
     leadingFactor,
   };
 }
