@@ -4,13 +4,12 @@ import { findLimit } from '../calculus/limits/findLimit.js';
 import { isStepCall } from '../calculus/points/piecewiseFunctions.js';
 import { createNumericPoint } from '../calculus/points/points.js';
 import { compileExpression } from '../expression/compileExpression.js';
-import { simplifyConstant } from '../expression/constantArithmetic.js';
 import { satisfiesRelation } from '../expression/domainConditions.js';
 import { estimateConstant } from '../expression/estimateConstant.js';
 import { containsNode } from '../expression/nodes.js';
-import { collectDomainConditions, substituteExpression } from '../expression/transform.js';
+import { canonicalizeExpression, collectDomainConditions } from '../expression/transform.js';
 import { catchMathError } from '../MathError.js';
-import { X } from './analysis.js';
+import { evaluateExactly } from './analysis.js';
 
 // Distances, as fractions of the magnitude of x.
 const PROBE_DISTANCE = 1e-6;
@@ -37,6 +36,7 @@ function isDiverging(values) {
 export class ExpressionProbe {
   constructor(expression) {
     this.expression = expression;
+    this.canonicalExpression = canonicalizeExpression(expression);
     this.evaluate = compileExpression(expression);
     this.hasSteps = containsNode(expression, isStepCall);
     this.conditions = collectDomainConditions(expression).map((condition) => ({
@@ -57,12 +57,15 @@ export class ExpressionProbe {
     });
   }
 
+  /** Returns the constant that substituting the node `x` gives, or null. */
+  getExactValue(x) {
+    return catchMathError(() => evaluateExactly(this.expression, x)).value ?? null;
+  }
+
   /** Returns the function's value at `point`, or null where it is undefined. */
   getValue(point) {
     if (!this.isDefinedAt(point.value)) return null;
-    const substitutePoint = () =>
-      simplifyConstant(substituteExpression(this.expression, X, point.node));
-    const node = (point.node && catchMathError(substitutePoint).value) ?? null;
+    const node = point.node && this.getExactValue(point.node);
     // Rounding can put the end of the domain just outside it.
     const nearbyValues = [0, -1, 1].map((side) =>
       this.evaluate(point.value * (1 + side * 4 * Number.EPSILON)),
@@ -80,9 +83,9 @@ export class ExpressionProbe {
     const scale = Math.min(maxDistance, Math.max(1, Math.abs(point.value)));
     const evaluateNearby = (distance) => this.evaluate(point.value + side * distance * scale);
     const nearbyValue = evaluateNearby(PROBE_DISTANCE);
-    const isLevel = (value) =>
+    const isNearLimit = (value) =>
       Math.abs(nearbyValue - value) <= MIN_RELATIVE_CHANGE * Math.max(1, Math.abs(value));
-    if (y && (!this.hasSteps || isLevel(y.value))) return y;
+    if (y && (!this.hasSteps || isNearLimit(y.value))) return y;
     if (Math.abs(nearbyValue) === Infinity || isDiverging(GROWTH_DISTANCES.map(evaluateNearby))) {
       return createNumericPoint(Math.sign(nearbyValue) * Infinity);
     }

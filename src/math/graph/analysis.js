@@ -4,13 +4,15 @@
 // - `shape`: which analyzer made it. A quadratic with a = 0 has the shape 'linear'.
 // - `expression`: the function in x, with its angles in radians
 // - `zeros`, `zeroIntervals` and `yIntercept` (or null)
-// - `turningPoints` (`{ kind, x, y }`), and the `endPoints` (`{ x, y }`) of its domain
+// - `turningPoints` (`{ kind, x, y }`), and the `endPoints` and `holes` (`{ x, y }`) of its domain
 // - `increasing`, `decreasing` and `constant`: lists of open intervals
-// - `verticalAsymptotes` and `horizontalAsymptotes`
+// - `verticalAsymptotes`, and the horizontal or slant `endAsymptotes` (`{ slope, intercept }`)
 // - `domain` and `range`: sets, which are `{ intervals, excluded }`
 // - `period`: if set, every x above repeats with it, except that zeros repeat with `zeroPeriod`
 import { evaluateConstant } from '../expression/approximateConstant.js';
+import { simplifyConstant } from '../expression/constantArithmetic.js';
 import { createSymbol } from '../expression/nodes.js';
+import { substituteExpression } from '../expression/transform.js';
 import { catchMathError } from '../MathError.js';
 
 export const X = createSymbol('x');
@@ -35,7 +37,7 @@ export function createHalfLineSet(bound, sign) {
   );
 }
 
-/** Files `intervals` under `increasing` if `sign` is positive, and under `decreasing` otherwise. */
+/** Returns `intervals` as `increasing` if `sign` is positive, and as `decreasing` otherwise. */
 export function createTrend(sign, intervals) {
   return sign > 0 ? { increasing: intervals } : { decreasing: intervals };
 }
@@ -48,17 +50,23 @@ export function createAnalysis(properties) {
     yIntercept: null,
     turningPoints: [],
     endPoints: [],
+    holes: [],
     increasing: [],
     decreasing: [],
     constant: [],
     verticalAsymptotes: [],
-    horizontalAsymptotes: [],
+    endAsymptotes: [],
     domain: createSet(REAL_LINE),
     range: createSet(REAL_LINE),
     period: null,
     zeroPeriod: null,
     ...properties,
   };
+}
+
+/** Returns the constant that `expression` equals at `x`. Throws a MathError if it is undefined. */
+export function evaluateExactly(expression, x) {
+  return simplifyConstant(substituteExpression(expression, X, x));
 }
 
 /** Returns NaN for a constant that is too large to evaluate, such as e^100000. */
@@ -69,6 +77,7 @@ export function evaluateValue(value) {
 
 /** Converts a `{ value, node }` point to an analysis value. */
 export function convertPointToValue({ value, node }) {
-  const prefersNode = node && (node.key.length <= MAX_EXACT_KEY_LENGTH || !Number.isFinite(value));
+  const isOutOfRange = value === 0 || !Number.isFinite(value);
+  const prefersNode = node && (node.key.length <= MAX_EXACT_KEY_LENGTH || isOutOfRange);
   return prefersNode ? node : value;
 }

@@ -1,10 +1,6 @@
 // Exact analyses of the function types without angles. Every parameter is a constant node.
 import { getConstantSign } from '../expression/approximateConstant.js';
-import {
-  divideConstants,
-  multiplyConstants,
-  simplifyConstant,
-} from '../expression/constantArithmetic.js';
+import { divideConstants, multiplyConstants } from '../expression/constantArithmetic.js';
 import {
   createDifference,
   createNegation,
@@ -14,7 +10,6 @@ import {
   createSum,
 } from '../expression/constructors.js';
 import { ZERO } from '../expression/nodes.js';
-import { substituteExpression } from '../expression/transform.js';
 import { solveQuadratic } from '../polynomial/solveQuadratic.js';
 import {
   REAL_LINE,
@@ -24,9 +19,8 @@ import {
   createInterval,
   createSet,
   createTrend,
+  evaluateExactly,
 } from './analysis.js';
-
-const evaluateExactly = (expression, x) => simplifyConstant(substituteExpression(expression, X, x));
 
 export function analyzeConstant(value) {
   return createAnalysis({
@@ -79,7 +73,7 @@ export function analyzeInverse({ k }) {
     expression: createQuotient(k, X),
     ...createTrend(-getConstantSign(k), [createInterval(null, ZERO), createInterval(ZERO, null)]),
     verticalAsymptotes: [ZERO],
-    horizontalAsymptotes: [ZERO],
+    endAsymptotes: [{ slope: ZERO, intercept: ZERO }],
     domain: createSet(REAL_LINE, [ZERO]),
     range: createSet(REAL_LINE, [ZERO]),
   });

@@ -1,36 +1,25 @@
 // The analysis of a typed function over one interval of x.
 import { findDerivative } from '../calculus/differentiation/findDerivative.js';
-import { findLimit } from '../calculus/limits/findLimit.js';
-import {
-  createExactPoint,
-  createNumericPoint,
-  listEndApproaches,
-} from '../calculus/points/points.js';
+import { comparePoints, createExactPoint, isInfinitePoint } from '../calculus/points/points.js';
 import { ZERO } from '../expression/nodes.js';
-import { canonicalizeExpression } from '../expression/transform.js';
 import { catchMathError } from '../MathError.js';
-import {
-  X,
-  convertPointToValue,
-  createAnalysis,
-  createInterval,
-  evaluateValue,
-} from './analysis.js';
+import { X, convertPointToValue, createAnalysis, createInterval } from './analysis.js';
 import { collectDomain, collectRange } from './collectSets.js';
 import { ExpressionProbe } from './ExpressionProbe.js';
+import { findEndAsymptotes } from './findEndAsymptotes.js';
 import { isZeroPiece, listZeros, splitMonotonic } from './splitMonotonic.js';
-
-const WHOLE_AXIS = { lower: createNumericPoint(-Infinity), upper: createNumericPoint(Infinity) };
-/** A function that already equals its limit this close to 0, as |x|/x does, approaches nothing. */
-const LEVEL_TEST_X = Math.SQRT1_2;
 
 const isContinuous = ({ y, left, right }) => left?.upperLimit === y && right?.lowerLimit === y;
 const convertKnot = ({ x, y }) => ({ x: convertPointToValue(x), y: convertPointToValue(y) });
 
 function isPole({ left, right }) {
-  return [left?.upperLimit, right?.lowerLimit].some(
-    (limit) => limit && !limit.node && Math.abs(limit.value) === Infinity,
-  );
+  return [left?.upperLimit, right?.lowerLimit].some((limit) => limit && isInfinitePoint(limit));
+}
+
+function isHole(knot) {
+  const { y, left, right } = knot;
+  if (y || !left || !right || isPole(knot)) return false;
+  return comparePoints(left.upperLimit, right.lowerLimit) === 0;
 }
 
 /** Returns the open intervals of the pieces that `predicate` accepts, joined where continuous. */
@@ -55,17 +44,7 @@ export function collectZeroIntervals(knots) {
   }));
 }
 
-function findHorizontalAsymptotes({ expression, evaluate }) {
-  const limits = listEndApproaches(WHOLE_AXIS).flatMap((approach) => {
-    const { kind, value } = findLimit(expression, approach);
-    if (kind !== 'finite') return [];
-    return evaluate(-approach.side * LEVEL_TEST_X) === evaluateValue(value) ? [] : value;
-  });
-  return [...new Map(limits.map((limit) => [limit.key, limit])).values()];
-}
-
-/** Returns the part of an analysis that a plot marks. */
-export function collectMarkedFeatures(probe, knots) {
+function collectMarkedFeatures(probe, knots) {
   const interiorKnots = knots.slice(1, -1);
   return {
     zeros: listZeros(probe, knots).map(convertPointToValue),
@@ -79,28 +58,46 @@ export function collectMarkedFeatures(probe, knots) {
   };
 }
 
-/** `interval` is `{ lower, upper }`. If `isResolved` is false, only the y-intercept is known. */
-export function analyzeExpression(expression, interval) {
-  const probe = new ExpressionProbe(expression);
+function collectProperties(probe, knots, derivative) {
   const valueAtZero = probe.getValue(createExactPoint(ZERO));
-  const analysis = createAnalysis({
-    shape: 'custom',
-    expression,
-    yIntercept: valueAtZero && convertPointToValue(valueAtZero),
-    horizontalAsymptotes: catchMathError(() => findHorizontalAsymptotes(probe)).value ?? [],
-  });
-
-  const knots = splitMonotonic(probe, interval);
-  const collectProperties = () => ({
+  return {
     ...collectMarkedFeatures(probe, knots),
-    derivative: findDerivative(canonicalizeExpression(expression), X)?.derivative,
+    yIntercept: valueAtZero && convertPointToValue(valueAtZero),
+    holes: knots.filter(isHole).map(({ x, left }) => convertKnot({ x, y: left.upperLimit })),
+    derivative,
     zeroIntervals: collectZeroIntervals(knots),
     increasing: collectIntervals(knots, ({ sign }) => sign > 0),
     decreasing: collectIntervals(knots, ({ sign }) => sign < 0),
     constant: collectIntervals(knots, ({ sign }) => sign === 0),
     domain: collectDomain(knots),
     range: collectRange(knots),
+  };
+}
+
+/** Returns what `collect` makes of the knots of `interval`, or null if they cannot all be found. */
+function analyzeKnots(probe, interval, collect) {
+  const { value } = catchMathError(() => {
+    // The simplified derivative is factored, so algebra finds more of its zeros exactly.
+    const derivative = findDerivative(probe.canonicalExpression, X)?.derivative;
+    const knots = splitMonotonic(probe, derivative, interval);
+    return knots && collect(probe, knots, derivative);
   });
-  const properties = knots && catchMathError(collectProperties).value;
-  return { ...analysis, ...properties, isResolved: Boolean(properties) };
+  return value ?? null;
+}
+
+/** Returns only the part of an analysis that a plot marks, or null. */
+export function findMarkedFeatures(expression, interval) {
+  return analyzeKnots(new ExpressionProbe(expression), interval, collectMarkedFeatures);
+}
+
+/** `interval` is `{ lower, upper }`. If `isResolved` is false, only the y-intercept is known. */
+export function analyzeExpression(expression, interval) {
+  const probe = new ExpressionProbe(expression);
+  const properties = analyzeKnots(probe, interval, collectProperties);
+  return createAnalysis({
+    shape: 'custom',
+    expression,
+    endAsymptotes: findEndAsymptotes(probe),
+    ...(properties ?? { isResolved: false, yIntercept: probe.getExactValue(ZERO) }),
+  });
 }

@@ -1,6 +1,7 @@
+import { differentiateExpression } from '../calculus/differentiation/findDerivative.js';
 import { MINUS_ONE, buildProductNode, buildSumNode } from '../expression/nodes.js';
 import { catchMathError } from '../MathError.js';
-import { convertPointToValue } from './analysis.js';
+import { X, convertPointToValue } from './analysis.js';
 import { collectZeroIntervals } from './analyzeExpression.js';
 import { ExpressionProbe } from './ExpressionProbe.js';
 import { listZeros, splitMonotonic } from './splitMonotonic.js';
@@ -11,7 +12,8 @@ function findIntersections(first, second, interval) {
   // Built without simplifying, so that the difference is undefined wherever either curve is.
   const difference = buildSumNode([first, buildProductNode([MINUS_ONE, second])]);
   const probe = new ExpressionProbe(difference);
-  const knots = splitMonotonic(probe, interval);
+  const derivative = differentiateExpression(probe.canonicalExpression, X);
+  const knots = splitMonotonic(probe, derivative, interval);
   if (!knots) return UNRESOLVED;
 
   const simplerProbe = new ExpressionProbe(first.key.length <= second.key.length ? first : second);

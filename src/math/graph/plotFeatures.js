@@ -7,10 +7,9 @@ import { catchMathError } from '../MathError.js';
 import { convertToRational } from '../numbers/rational.js';
 import { listRepetitions } from '../numerics/sampling.js';
 import { evaluateValue } from './analysis.js';
-import { collectMarkedFeatures } from './analyzeExpression.js';
+import { findMarkedFeatures } from './analyzeExpression.js';
 import { ExpressionProbe } from './ExpressionProbe.js';
 import { listIntersections } from './findIntersections.js';
-import { splitMonotonic } from './splitMonotonic.js';
 
 /** More repetitions than this would crowd the curve out, so none of them is marked. */
 const MAX_REPETITION_COUNT = 48;
@@ -33,10 +32,7 @@ export function createCurve({ expression, color, period, range, verticalAsymptot
 /** A typed function's analysis covers only the typed x range, so other ranges are searched anew. */
 function extendAnalysis(analysis, interval) {
   if (analysis.shape !== 'custom') return analysis;
-  const probe = new ExpressionProbe(analysis.expression);
-  const knots = splitMonotonic(probe, interval);
-  const features = knots && catchMathError(() => collectMarkedFeatures(probe, knots)).value;
-  return { ...analysis, ...features };
+  return { ...analysis, ...findMarkedFeatures(analysis.expression, interval) };
 }
 
 function listOccurrences(x, period, { xMin, xMax }) {
@@ -66,12 +62,16 @@ function listMarkers(analysis, xRange) {
   ];
 }
 
-function listAsymptotes({ verticalAsymptotes, horizontalAsymptotes, period, color }, xRange) {
+function listAsymptotes({ verticalAsymptotes, endAsymptotes, period, color }, xRange) {
   return [
     ...verticalAsymptotes
       .flatMap((x) => listOccurrences(x, period, xRange))
       .map(({ x }) => ({ x, color })),
-    ...horizontalAsymptotes.map((y) => ({ y: evaluateValue(y), color })),
+    ...endAsymptotes.map(({ slope, intercept }) => ({
+      y: evaluateValue(intercept),
+      slope: evaluateValue(slope),
+      color,
+    })),
   ];
 }
 

@@ -3,9 +3,8 @@
 // A piece is `{ lower, upper, lowerLimit, upperLimit, sign }`, with `sign` 1 if it rises, −1 if it
 // falls and 0 if it is constant. A knot is `{ x, y, left, right }`: a cut, the value there, and the
 // piece to each side. Each of the last three is null where the function is undefined.
-import { pairs } from 'd3-array';
+import { bisector, pairs } from 'd3-array';
 
-import { differentiateExpression } from '../calculus/differentiation/findDerivative.js';
 import { findBreakpoints } from '../calculus/points/findBreakpoints.js';
 import {
   comparePoints,
@@ -14,8 +13,8 @@ import {
   splitInterval,
 } from '../calculus/points/points.js';
 import { createSearch, solveEquation } from '../calculus/points/solveEquation.js';
-import { ZERO } from '../expression/nodes.js';
-import { canonicalizeExpression } from '../expression/transform.js';
+import { compileExpression } from '../expression/compileExpression.js';
+import { ZERO, areEqual } from '../expression/nodes.js';
 import { catchMathError } from '../MathError.js';
 import { narrowBoundary } from '../numerics/bisection.js';
 import { countReversals, sampleFunction } from '../numerics/sampling.js';
@@ -25,6 +24,19 @@ const MAX_PIECE_COUNT = 80;
 const SAMPLE_INTERVAL_COUNT = 400;
 /** Samples may go against their piece's direction by this fraction of its height, from rounding. */
 const MONOTONIC_TOLERANCE = 1e-6;
+/** A sampled zero is located to about this fraction of its magnitude. */
+const ZERO_TOLERANCE = 1e-4;
+
+const sampleBisector = bisector(({ x }) => x);
+
+/** Solves `expression` = 0, without the sampled zeros where it only underflows, as e^(1/x) does. */
+function findIsolatedZeros(expression, search) {
+  const evaluate = compileExpression(expression);
+  const isUnderflow = (x) => [-1, 1].some((side) => evaluate(x + side * ZERO_TOLERANCE * x) === 0);
+  return solveEquation(expression, ZERO, search).filter(
+    ({ node, value }) => node || !isUnderflow(value),
+  );
+}
 
 /** Returns the points where the function may break or turn, or null if there are too many. */
 function findCuts({ expression }, derivative, interval) {
@@ -33,11 +45,16 @@ function findCuts({ expression }, derivative, interval) {
     .filter(Boolean)
     .map((node) => findBreakpoints(node, X, interval));
   if (searches.some(({ isTruncated }) => isTruncated)) return null;
+  const breakpoints = searches.flatMap(({ points }) => points);
+  const isSampledBreakpoint = ({ node, value }) =>
+    !node &&
+    breakpoints.some((point) => Math.abs(point.value - value) < ZERO_TOLERANCE * Math.abs(value));
+
   const search = createSearch(X, interval);
-  const stationaryPoints = derivative ? solveEquation(derivative, ZERO, search) : [];
+  const stationaryPoints = derivative ? findIsolatedZeros(derivative, search) : [];
   return search.isTruncated
     ? null
-    : [...searches.flatMap(({ points }) => points), ...stationaryPoints];
+    : [...breakpoints, ...stationaryPoints.filter((point) => !isSampledBreakpoint(point))];
 }
 
 function createPiece(probe, start, end) {
@@ -51,16 +68,21 @@ function createPiece(probe, start, end) {
 
 /** A search can miss a turning point, and the samples then contradict the piece around it. */
 function agreesWithSamples({ lower, upper, lowerLimit, upperLimit, sign }, samples) {
-  const values = samples.filter(({ x }) => x > lower.value && x < upper.value).map(({ y }) => y);
   const finiteLimits = [lowerLimit.value, upperLimit.value].filter(Number.isFinite);
   const tolerance = MONOTONIC_TOLERANCE * (Math.max(0, ...finiteLimits.map(Math.abs)) || 1);
-  return !pairs(values).some(([previous, next]) =>
-    sign === 0 ? Math.abs(next - previous) > tolerance : sign * (previous - next) > tolerance,
-  );
+  const endIndex = sampleBisector.left(samples, upper.value);
+  for (let index = sampleBisector.right(samples, lower.value) + 1; index < endIndex; index += 1) {
+    const rise = samples[index].y - samples[index - 1].y;
+    if ((sign === 0 ? Math.abs(rise) : -sign * rise) > tolerance) return false;
+  }
+  return true;
 }
 
-function findKnots(probe, interval) {
-  const derivative = differentiateExpression(canonicalizeExpression(probe.expression), X);
+/**
+ * Returns the knots of `interval`, its ends included, or null if they cannot all be found.
+ * `derivative` is missing for a step function. Throws a MathError past a size limit.
+ */
+export function splitMonotonic(probe, derivative, interval) {
   const { lower, upper } = interval;
   const samples = sampleFunction(probe.evaluate, lower.value, upper.value, SAMPLE_INTERVAL_COUNT);
   if (!derivative?.isConstant && countReversals(samples) > MAX_PIECE_COUNT) return null;
@@ -82,11 +104,6 @@ function findKnots(probe, interval) {
   }));
 }
 
-/** Returns the knots of `interval`, its ends included, or null if they cannot all be found. */
-export function splitMonotonic(probe, interval) {
-  return catchMathError(() => findKnots(probe, interval)).value ?? null;
-}
-
 export function listPieces(knots) {
   return knots.flatMap(({ right }) => right ?? []);
 }
@@ -102,8 +119,11 @@ export function listZeros(probe, knots) {
     point.value >= lower.value && point.value <= upper.value;
   const pieces = listPieces(knots);
   const zeroPieces = pieces.filter(isZeroPiece);
-  const solveForZero = () => solveEquation(canonicalizeExpression(probe.expression), ZERO, search);
-  const zeros = (catchMathError(solveForZero).value ?? []).filter(
+  const solveForZero = () => findIsolatedZeros(probe.canonicalExpression, search);
+  const solutions = catchMathError(solveForZero).value ?? [];
+  // Sampling misses a zero at a jump, such as that of x − ⌊x⌋ at the end of the interval.
+  const knotZeros = knots.filter(({ y }) => y?.node && areEqual(y.node, ZERO)).map(({ x }) => x);
+  const zeros = [...solutions, ...knotZeros].filter(
     (point) =>
       probe.isDefinedAt(point.value) && !zeroPieces.some((piece) => isWithin(point, piece)),
   );

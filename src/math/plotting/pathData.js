@@ -26,12 +26,26 @@ export function formatPolylinePath(polylines, viewport, size) {
   return data;
 }
 
-/** Each of `lines` is `{ x }` for a vertical line or `{ y }` for a horizontal one. */
+/** Writes the part of the line `y + slope · x` that is in view. */
+function formatSlantedLine({ y, slope }, viewport, size) {
+  'worklet';
+  const bottomX = (viewport.yMin - y) / slope;
+  const topX = (viewport.yMax - y) / slope;
+  const from = Math.max(viewport.xMin, Math.min(bottomX, topX));
+  const to = Math.min(viewport.xMax, Math.max(bottomX, topX));
+  if (from >= to) return '';
+  return formatPolylinePath([[from, y + slope * from, to, y + slope * to]], viewport, size);
+}
+
+/** Each of `lines` is `{ x }` if it is vertical, or else its intercept `{ y }` and optional `slope`. */
 export function formatLinePath(lines, viewport, size) {
   'worklet';
   let data = '';
-  for (const { x, y } of lines) {
-    if (x >= viewport.xMin && x <= viewport.xMax) {
+  for (const line of lines) {
+    const { x, y, slope } = line;
+    if (slope) {
+      data += formatSlantedLine(line, viewport, size);
+    } else if (x >= viewport.xMin && x <= viewport.xMax) {
       data += `M${projectX(x, viewport, size).toFixed(1)} 0V${size.height}`;
     } else if (y >= viewport.yMin && y <= viewport.yMax) {
       data += `M0 ${projectY(y, viewport, size).toFixed(1)}H${size.width}`;

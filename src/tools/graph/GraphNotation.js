@@ -1,16 +1,20 @@
 import { evaluateConstant } from '../../math/expression/approximateConstant.js';
-import { containsNode } from '../../math/expression/nodes.js';
+import { ZERO, areEqual, containsNode } from '../../math/expression/nodes.js';
 import { X } from '../../math/graph/analysis.js';
 import {
   formatDecimal,
   formatExact,
+  formatLinearCombination,
   formatValue,
   roundValue,
 } from '../../typesetting/latex/formatValue.js';
-import { formatSymbolName } from '../../typesetting/latex/latexHelpers.js';
+import { formatSymbolName, formatTuple } from '../../typesetting/latex/latexHelpers.js';
 
 const MAX_LISTED_COUNT = 12;
 const PLAIN_NUMBER_PATTERN = /^-?[\d.]+$/;
+const ROUNDED_SUFFIX = ' \\secondary{\\text{(rounded)}}';
+
+const isCallNode = ({ type }) => type === 'call';
 
 export function formatList(items) {
   const isTooLong = items.length > MAX_LISTED_COUNT;
@@ -26,19 +30,23 @@ export class GraphNotation {
     this.output = variable.name === 'y' ? 'f(y)' : 'y';
   }
 
-  isExact(value) {
-    return formatExact(value, this.format) !== null;
+  /** An exact form has its angles in radians, so beside degrees sin(π/9) is shown as 0.34. */
+  getDisplayedValue(value) {
+    const hasRadians =
+      this.isInDegrees && typeof value !== 'number' && containsNode(value, isCallNode);
+    return hasRadians ? evaluateConstant(value) : value;
   }
 
-  /** 19.47° reads better than (180 arcsin(1/3) / π)°. */
-  simplifyX(x) {
-    const isAwkward =
-      this.isInDegrees && this.isExact(x) && containsNode(x, ({ type }) => type === 'call');
-    return isAwkward ? evaluateConstant(x) : x;
+  isExact(value) {
+    return formatExact(this.getDisplayedValue(value), this.format) !== null;
+  }
+
+  formatRelation(...values) {
+    return values.every((value) => this.isExact(value)) ? '=' : '\\approx';
   }
 
   formatY(y) {
-    return Number.isSafeInteger(y) ? String(y) : formatValue(y, this.format);
+    return y === 0 ? '0' : formatValue(this.getDisplayedValue(y), this.format);
   }
 
   appendUnit(latex) {
@@ -47,7 +55,7 @@ export class GraphNotation {
 
   /** With a `period`, writes every repetition: π/2 + πk. */
   formatX(x, period) {
-    const value = this.simplifyX(x);
+    const value = this.getDisplayedValue(x);
     const number = this.formatY(value);
     const latex = this.appendUnit(
       this.isInDegrees && value.type === 'sum' ? `(${number})` : number,
@@ -61,20 +69,29 @@ export class GraphNotation {
   }
 
   formatXEquation(x, period, leftSide = this.input) {
-    const isExact = this.isExact(this.simplifyX(x)) && (!period || this.isExact(period));
-    return `${leftSide} ${isExact ? '=' : '\\approx'} ${this.formatX(x, period)}`;
+    return `${leftSide} ${this.formatRelation(x, period ?? ZERO)} ${this.formatX(x, period)}`;
   }
 
-  formatYEquation(y) {
-    return `${this.output} ${this.isExact(y) ? '=' : '\\approx'} ${this.formatY(y)}`;
+  formatYEquation(y, leftSide = this.output) {
+    return `${leftSide} ${this.formatRelation(y)} ${this.formatY(y)}`;
+  }
+
+  formatLine({ slope, intercept }) {
+    if (areEqual(slope, ZERO)) return this.formatYEquation(intercept);
+    const terms = [
+      [slope, this.input],
+      [intercept, ''],
+    ];
+    const relation = this.formatRelation(slope, intercept);
+    return `${this.output} ${relation} ${formatLinearCombination(terms, this.format)}`;
   }
 
   isExactPoint({ x, y }) {
-    return this.isExact(this.simplifyX(x)) && this.isExact(y);
+    return this.isExact(x) && this.isExact(y);
   }
 
   formatPoint(point, period) {
-    const pair = `(${this.formatX(point.x, period)}, ${this.formatY(point.y)})`;
+    const pair = formatTuple([this.formatX(point.x, period), this.formatY(point.y)]);
     return this.isExactPoint(point) ? pair : `\\approx ${pair}`;
   }
 
@@ -108,7 +125,8 @@ export class GraphNotation {
     return `${formatBound(from)} ${includesFrom ? '\\le' : '<'} ${upperPart}`;
   }
 
-  formatSet({ intervals, excluded }, axis, period) {
+  /** An inequality has no room for ≈, so a set with a rounded bound says so at its end. */
+  formatSet({ intervals, excluded = [] }, axis, period) {
     const exclusions = excluded.map((value) =>
       axis === 'x'
         ? `${this.input} \\ne ${this.formatX(value, period)}`
@@ -117,7 +135,11 @@ export class GraphNotation {
     const isImplied = ({ from, to }) => from === null && to === null && excluded.length > 0;
     const parts = intervals
       .filter((interval) => !isImplied(interval))
-      .map((interval) => this.formatInterval(interval, axis));
-    return formatList([...parts, ...exclusions]);
+      .map((interval) => this.formatInterval(interval, axis, period));
+    const bounds = intervals.flatMap(({ from, to }) => (from === to ? [] : [from, to]));
+    const isRounded = [...bounds, ...excluded].some(
+      (value) => value !== null && !this.isExact(value),
+    );
+    return formatList([...parts, ...exclusions]) + (isRounded ? ROUNDED_SUFFIX : '');
   }
 }

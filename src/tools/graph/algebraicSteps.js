@@ -50,12 +50,11 @@ function formatRootFraction({ a, b }, radicalTerm, format) {
 function listVertexSteps(definition, { turningPoints: [vertex] }, notation) {
   const { format } = notation;
   const axisFormula = `x = \\frac{-b}{2a} = ${formatRootFraction(definition.parameters, '', format)}`;
-  const substitution = formatSubstitution(definition, notation.formatX(vertex.x));
   return [
     { text: 'Find the axis of symmetry.', expr: formatEquation(axisFormula, vertex.x, format) },
     {
       text: 'The vertex lies on the axis. Put that x into the function.',
-      expr: formatEquation(substitution, vertex.y, format),
+      expr: formatSubstitution(definition, vertex, notation),
     },
   ];
 }
@@ -117,8 +116,8 @@ export function listInverseSteps({ parameters: { k } }, analysis, { format }) {
   ];
 }
 
-function createRootInterceptStep(radicand, { rootValue, zeros }, { format }) {
-  const equation = formatEquation(`\\sqrt{${radicand}}`, rootValue, format);
+function createRootInterceptStep(radicand, { rootValue, zeros }, notation) {
+  const equation = notation.formatYEquation(rootValue, `\\sqrt{${radicand}}`);
   if (zeros.length === 0) {
     return {
       text: 'For y = 0 the square root would have to be negative, so there is no x-intercept.',
@@ -127,7 +126,7 @@ function createRootInterceptStep(radicand, { rootValue, zeros }, { format }) {
   }
   return {
     text: 'For the x-intercept, set y = 0, isolate the square root and square both sides.',
-    expr: joinLines(equation, formatEquation('x', zeros[0], format)),
+    expr: joinLines(equation, formatEquation('x', zeros[0], notation.format)),
   };
 }
 

@@ -1,34 +1,43 @@
+import { substituteExpression } from '../../math/expression/transform.js';
+import { X, createSet } from '../../math/graph/analysis.js';
 import { formatLatex } from '../../typesetting/latex/formatLatex.js';
-import { createYInterceptStep } from './sharedSteps.js';
 import { formatList } from './GraphNotation.js';
+import { createYInterceptStep } from './sharedSteps.js';
 
 const MAX_DERIVATIVE_KEY_LENGTH = 120;
 
-function listAsymptoteSteps({ verticalAsymptotes, horizontalAsymptotes }, notation) {
+function listLimitSteps({ holes, verticalAsymptotes, endAsymptotes }, notation) {
   return [
+    {
+      text: 'There is a hole where the function is undefined but both sides head for the same point.',
+      expr: formatList(holes.map((point) => notation.formatPoint(point))),
+    },
     {
       text: 'There is a vertical asymptote wherever the values grow without limit.',
       expr: formatList(verticalAsymptotes.map((x) => notation.formatXEquation(x))),
     },
     {
-      text: 'Far to the left or right, the values level off at a horizontal asymptote.',
-      expr: formatList(horizontalAsymptotes.map((y) => notation.formatYEquation(y))),
+      text: 'Far to the left or right, the curve gets ever closer to a straight line, its asymptote.',
+      expr: formatList(endAsymptotes.map((line) => notation.formatLine(line))),
     },
-  ].filter(({ expr }) => expr !== '');
+  ];
 }
 
-function listTrendSteps({ derivative, turningPoints }, notation) {
-  const isReadable = derivative && derivative.key.length <= MAX_DERIVATIVE_KEY_LENGTH;
+/** Returns '' for a long derivative, and in degrees, because its angles are in radians. */
+function formatDerivative({ variable = X }, { derivative }, { input, isInDegrees, format }) {
+  if (!derivative || derivative.key.length > MAX_DERIVATIVE_KEY_LENGTH || isInDegrees) return '';
+  return `f'(${input}) = ${formatLatex(substituteExpression(derivative, X, variable), format)}`;
+}
+
+function listTrendSteps(definition, analysis, notation) {
+  const { turningPoints } = analysis;
   return [
     {
       text: 'The curve rises where its slope is positive, and falls where it is negative.',
-      expr: isReadable ? `f'(${notation.input}) = ${formatLatex(derivative, notation.format)}` : '',
+      expr: formatDerivative(definition, analysis, notation),
     },
     {
-      text:
-        turningPoints.length > 0
-          ? 'It turns where the slope changes sign.'
-          : 'No turning point was found in the x range.',
+      text: 'The curve turns where its slope changes sign.',
       expr: formatList(turningPoints.map((point) => notation.formatPoint(point))),
     },
   ];
@@ -37,7 +46,7 @@ function listTrendSteps({ derivative, turningPoints }, notation) {
 function createXInterceptStep({ zeros, zeroIntervals }, notation) {
   const solutions = [
     ...zeros.map((x) => notation.formatXEquation(x)),
-    ...zeroIntervals.map((interval) => notation.formatInterval(interval, 'x')),
+    ...zeroIntervals.map((interval) => notation.formatSet(createSet(interval), 'x')),
   ];
   return {
     text:
@@ -53,13 +62,16 @@ export function listCustomSteps(definition, analysis, notation) {
   if (analysis.domain.intervals.length === 0) {
     return [{ text: 'Outside domain: the function has no real value in this x range.', expr: '' }];
   }
+  const featureSteps = [
+    ...listLimitSteps(analysis, notation),
+    ...listTrendSteps(definition, analysis, notation),
+  ];
   return [
     {
       text: 'Find the part of the x range where the function has a real value.',
       expr: notation.formatSet(analysis.domain, 'x'),
     },
-    ...listAsymptoteSteps(analysis, notation),
-    ...listTrendSteps(analysis, notation),
+    ...featureSteps.filter(({ expr }) => expr !== ''),
     createYInterceptStep(definition, analysis, notation),
     createXInterceptStep(analysis, notation),
   ];

@@ -1,3 +1,4 @@
+import { createSet } from '../../math/graph/analysis.js';
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import {
   listConstantSteps,
@@ -44,12 +45,14 @@ function listNotes({ shape, period, isResolved }, rangeText) {
 
 function explainFunction(definition, analysis, format, rangeText) {
   const notation = new GraphNotation(definition, format);
-  const equation = `${notation.output} = ${definition.latex}`;
+  const relation = notation.formatRelation(...Object.values(definition.parameters ?? {}));
+  const equation = `${notation.output} ${relation} ${definition.latex}`;
+  const interceptFacts = listInterceptFacts(analysis, notation);
   return {
     color: definition.color,
     equation,
-    interceptFacts: listInterceptFacts(analysis, notation),
-    facts: listFacts(analysis, notation),
+    interceptFacts,
+    facts: listFacts(analysis, interceptFacts, notation),
     notes: listNotes(analysis, rangeText),
     steps: [
       createFirstStep(definition, equation),
@@ -71,7 +74,7 @@ function explainIntersection(
   );
   const expr = formatList([
     ...points.map((point) => notation.formatPoint(point)),
-    ...overlaps.map((interval) => notation.formatInterval(interval, 'x')),
+    ...overlaps.map((interval) => notation.formatSet(createSet(interval), 'x')),
   ]);
   const text = isResolved ? 'None in the x range' : 'Not found; try a narrower x range';
   const equation = `${first.latex} = ${second.latex}`;

@@ -17,6 +17,10 @@ function readFacts(functions, settings) {
   );
 }
 
+function readStepFormulas(functions, settings) {
+  return runGraph(functions, settings).explanation.steps.map(({ expr }) => formatPlainText(expr));
+}
+
 function readMarkers(functions, xRange = DEFAULT_RANGE) {
   const { findFeatures, formatPoint } = createGraphPlot(runGraph(functions));
   return findFeatures(xRange).points.map((point) => formatPlainText(formatPoint(point)));
@@ -39,6 +43,19 @@ describe('built-in types', () => {
     expect(readFacts([defineFunction(type, paramTexts)])).toMatchObject(expected);
   });
 
+  test.each([
+    ['sqrt', {}, 'y = √0 = 0'],
+    ['quadratic', { b: '-4', c: '1' }, 'y = 2² − 4(2) + 1 = −3'],
+    ['quadratic', { b: '4' }, 'y = (−2)² + 4(−2) = −4'],
+  ])('substitutes into %s %j as %s', (type, paramTexts, expected) => {
+    expect(readStepFormulas([defineFunction(type, paramTexts)])).toContain(expected);
+  });
+
+  test('writes no radians in a y value when the unit is degrees', () => {
+    const facts = readFacts([defineFunction('sin', { a: '3', c: '20' })], DEGREES);
+    expect(facts['y-intercept']).toBe('≈ (0°, 1.03)');
+  });
+
   test.each(['30', '30°'])('reads a phase of %s as degrees', (c) => {
     expect(readFacts([defineFunction('sin', { c })], DEGREES)['Phase shift']).toBe('−30°');
   });
@@ -47,20 +64,37 @@ describe('built-in types', () => {
 describe('typed functions', () => {
   const DOMAIN = 'Domain (in the x range)';
   const RANGE = 'Range (in the x range)';
+  const NONE = 'None in the x range';
 
   test.each([
     ['x^(1/3)', { [DOMAIN]: '−10 ≤ x ≤ 10', Increasing: '−10 < x < 10' }],
     ['ln(x)', { [DOMAIN]: '0 < x ≤ 10', Asymptotes: 'x = 0' }],
-    ['1/(x-2)', { Asymptotes: 'x = 2, y = 0', 'x-intercepts': 'None' }],
-    ['abs(x)/x', { [RANGE]: 'y = −1, y = 1', Asymptotes: 'None' }],
-    ['(x^2-1)/(x-1)', { [DOMAIN]: '−10 ≤ x ≤ 10, x ≠ 1', Asymptotes: 'None' }],
+    ['1/(x-2)', { Asymptotes: 'x = 2, y = 0', 'x-intercepts': NONE }],
+    ['abs(x)/x', { [RANGE]: 'y = −1, y = 1', Asymptotes: NONE }],
+    ['(x^2-1)/(x-1)', { [DOMAIN]: '−10 ≤ x ≤ 10, x ≠ 1', Asymptotes: NONE }],
     ['t^3-3t', { Decreasing: '−1 < t < 1', 'Local maximum': '(−1, 2)' }],
     ['x^(2/3)', { 'Local minimum': '(0, 0)' }],
     ['x-floor(x)', { [RANGE]: '0 ≤ y < 1' }],
     ['cos x - x', { 'x-intercept': '≈ (0.74, 0)' }],
+    ['x^2-400', { 'x-intercepts': NONE }],
+    ['(2x^2+3x-1)/(x+2)', { Asymptotes: 'x = −2, y = 2x − 1' }],
+    ['sqrt(x^2+2x)', { Asymptotes: 'y = −x − 1, y = x + 1' }],
+    ['|x-2000|', { Asymptotes: NONE }],
+    ['|x+3|-|x-3|', { Asymptotes: NONE }],
+    ['(x^2-4)/(x^2-x-2)', { Hole: '(2, 4/3)' }],
+    ['tan(x/4)cos(x/4)', { Increasing: '−2π < x < 2π' }],
+    ['xe^(1/x)', { Increasing: '−10 < x < 0, 1 < x < 10', 'x-intercepts': NONE }],
+    ['x/10-floor(x/10)', { 'x-intercepts': '(−10, 0), (0, 0), (10, 0)' }],
+    ['xe^(-x^2)', { Increasing: '−√2/2 < x < √2/2' }],
+    ['sqrt(-x)', { [RANGE]: '0 ≤ y ≤ 3.16 (rounded)' }],
+    ['(-2)^x', { 'y-intercept': '(0, 1)' }],
     ['ln(x-20)', { 'In this x range': 'Outside domain' }],
   ])('describes %s', (expression, expected) => {
     expect(readFacts([defineTyped(expression)])).toMatchObject(expected);
+  });
+
+  test('writes the derivative in the typed letter', () => {
+    expect(readStepFormulas([defineTyped('t^2-2t')])).toContain('f′(t) = 2t − 2');
   });
 
   test('labels the result as numeric', () => {

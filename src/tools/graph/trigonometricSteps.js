@@ -16,32 +16,35 @@ function formatAngleSolution(parameters, { angles, anglePeriod, solutions, perio
   );
 }
 
+function createPhaseShiftStep({ b, c }, phaseShift, notation) {
+  const quotient = formatFraction(notation.formatX(multiplyConstants(-1, c)), notation.formatY(b));
+  return {
+    text:
+      getConstantSign(phaseShift) < 0
+        ? 'The phase shift is negative, so the curve is moved to the left.'
+        : 'The phase shift is positive, so the curve is moved to the right.',
+    expr: notation.formatXEquation(phaseShift, null, `\\frac{-c}{b} = ${quotient}`),
+  };
+}
+
 function listPeriodSteps({ type, parameters }, { anglePeriod, period, phaseShift }, notation) {
-  const b = notation.formatY(parameters.b);
-  const periodFormula = ['b', b]
+  const periodFormula = ['b', notation.formatY(parameters.b)]
     .map((divisor) => formatFraction(notation.formatX(anglePeriod), `\\left| ${divisor} \\right|`))
     .join(' = ');
-  const negatedC = notation.formatX(multiplyConstants(-1, parameters.c));
-  const shiftFormula = `\\frac{-c}{b} = ${formatFraction(negatedC, b)}`;
-  const shiftText = [
-    'The phase shift is negative, so the curve is moved to the left.',
-    'The phase shift is 0, so the curve is not moved sideways.',
-    'The phase shift is positive, so the curve is moved to the right.',
-  ][getConstantSign(phaseShift) + 1];
-  return [
-    {
-      text: `For the period, divide the period of the ${FUNCTION_NAMES[type]} by the size of b.`,
-      expr: notation.formatXEquation(period, null, periodFormula),
-    },
-    { text: shiftText, expr: notation.formatXEquation(phaseShift, null, shiftFormula) },
-  ];
+  const periodStep = {
+    text: `For the period, divide the period of the ${FUNCTION_NAMES[type]} by the size of b.`,
+    expr: notation.formatXEquation(period, null, periodFormula),
+  };
+  return getConstantSign(phaseShift) === 0
+    ? [periodStep]
+    : [periodStep, createPhaseShiftStep(parameters, phaseShift, notation)];
 }
 
 function createXInterceptStep({ type, parameters }, analysis, notation) {
   const { zeroRatio, zeroAngles, zeroAnglePeriod, zeros, zeroPeriod } = analysis;
   const name = FUNCTION_NAMES[type];
   const call = formatTrigonometricCall(type, parameters, notation);
-  const equation = formatEquation(call, zeroRatio, notation.format);
+  const equation = notation.formatYEquation(zeroRatio, call);
   if (zeros.length === 0) {
     return {
       text: `For y = 0 the ${name} would have to lie outside −1 to 1, so there is no x-intercept.`,
@@ -103,7 +106,7 @@ export function listTangentSteps(definition, analysis, notation) {
         increasing.length > 0
           ? 'Since a and b have the same sign, each branch rises between its asymptotes.'
           : 'Since a and b have opposite signs, each branch falls between its asymptotes.',
-      expr: notation.formatInterval(increasing[0] ?? decreasing[0], 'x', period),
+      expr: notation.formatSet({ intervals: [...increasing, ...decreasing] }, 'x', period),
     },
     createYInterceptStep(definition, analysis, notation),
     createXInterceptStep(definition, analysis, notation),
