@@ -9,8 +9,8 @@ const SUPERSCRIPTS = createCharacterMap(
   '⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽⁾ᐟ˙ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻᶿᵀ',
 );
 const SUBSCRIPTS = createCharacterMap(
-  '0123456789+−aehijklmnoprstuvx',
-  '₀₁₂₃₄₅₆₇₈₉₊₋ₐₑₕᵢⱼₖₗₘₙₒₚᵣₛₜᵤᵥₓ',
+  '0123456789+−aehijklmnoprstuvx∞',
+  '₀₁₂₃₄₅₆₇₈₉₊₋ₐₑₕᵢⱼₖₗₘₙₒₚᵣₛₜᵤᵥₓ∞',
 );
 const LARGE_OPERATORS = { int: '∫', sum: 'Σ', lim: 'lim' };
 const SPACED_KINDS = ['binary', 'times', 'relation'];
