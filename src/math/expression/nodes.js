@@ -57,8 +57,9 @@ export function createNumber(numerator, denominator) {
 
 /** Converts a rational or an integer (number or BigInt) to a node, and returns a node as it is. */
 export function convertToNode(operand) {
-  if (typeof operand !== 'object') return createNumber(operand);
-  return operand.isFraction ? buildRationalNode(operand) : operand;
+  if (typeof operand !== 'object') return SMALL_INTEGER_NODES.get(operand) ?? createNumber(operand);
+  if (!operand.isFraction) return operand;
+  return SMALL_INTEGER_NODES.get(operand) ?? buildRationalNode(operand);
 }
 
 export const ZERO = createNumber(0);
@@ -67,6 +68,14 @@ export const MINUS_ONE = createNumber(-1);
 export const HALF = createNumber(1, 2);
 export const PI = createSymbol('pi');
 export const E = createSymbol('e');
+
+// Most coefficients and exponents are one of these. Each is found by its number or its rational.
+const SMALL_INTEGER_NODES = new Map(
+  [MINUS_ONE, ZERO, ONE, createNumber(2)].flatMap((node) => [
+    [Number(node.key), node],
+    [node.value, node],
+  ]),
+);
 
 /** Structural equality. To compare the values of two constants, use compareConstants. */
 export function areEqual(left, right) {

@@ -1,5 +1,5 @@
 import { createPower, createProduct } from './constructors.js';
-import { getFactors, isRationalNode, splitCoefficient } from './nodes.js';
+import { ONE, getFactors, isRationalNode, splitCoefficient } from './nodes.js';
 
 /** True for a factor that is written below the fraction bar. */
 export function isDivisor(factor) {
@@ -10,6 +10,7 @@ export function isDivisor(factor) {
 export function partitionFactors(node, predicate) {
   const factors = getFactors(node);
   const matchingFactors = factors.filter(predicate);
+  if (matchingFactors.length === 0) return [ONE, node];
   const otherFactors = factors.filter((factor) => !matchingFactors.includes(factor));
   return [createProduct(...matchingFactors), createProduct(...otherFactors)];
 }
