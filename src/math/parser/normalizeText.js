@@ -1,6 +1,7 @@
 // These cover what formatPlainText writes, so that a copied answer can be pasted back.
 const SUPERSCRIPT_PATTERN = /[⁰¹²³⁴⁵⁶⁷⁸⁹⁺⁻⁽⁾ᐟ˙ᵃᵇᶜᵈᵉᶠᵍʰⁱʲᵏˡᵐⁿᵒᵖʳˢᵗᵘᵛʷˣʸᶻᶿ]+/g;
 const ROOT_INDEX_PATTERN = /((?:^|[\s([⌊⌈+\-*×·/÷=])\|?)([⁰¹²³⁴⁵⁶⁷⁸⁹]+)√/g;
+const SEQUENCE_LABEL_PATTERN = /^\s*([a-z])(_[a-z]|_\{[a-z]\}|[ᵢₖₙ])\s*=/i;
 const VULGAR_FRACTION_PATTERN = /(\d ?)?([¼½¾⅓⅔⅕⅖⅗⅘⅙⅚⅛⅜⅝⅞])/g;
 
 /** Replaces typographic minus signs and spaces with ASCII, and removes invisible characters. */
@@ -22,10 +23,16 @@ function expandSuperscript(superscript) {
   return `^(${normalizeSigns(exponent).replace(/e/g, ' e')})`;
 }
 
+/** `aₙ =` and `a_n =` become the function label `a(n) =`. */
+function expandSequenceLabel(match, name, subscript) {
+  return `${name}(${subscript.normalize('NFKC').replace(/[_{}]/g, '')}) =`;
+}
+
 /** Rewrites the Unicode that keyboards and pasted exercises contain into the tokenizer's alphabet. */
 export function normalizeText(text) {
   return normalizeSigns(text)
     .replace(/^\s*[≈~](?=.*\S)/, '')
+    .replace(SEQUENCE_LABEL_PATTERN, expandSequenceLabel)
     .replace(ROOT_INDEX_PATTERN, (match, prefix, index) => `${prefix}√_${index.normalize('NFKC')} `)
     .replace(SUPERSCRIPT_PATTERN, expandSuperscript)
     .replace(/[₀-₉]+/g, (subscript) => `_${subscript.normalize('NFKC')} `)
