@@ -3,6 +3,8 @@ import { createRational, raiseRational } from './rational.js';
 
 // A higher root comes from a decimal exponent such as 1.05^0.37, which reads best unchanged.
 const MAX_SIMPLIFIED_ROOT_INDEX = 6n;
+// factorInteger finds every prime factor up to this size.
+const MAX_SMALL_RADICAND = 1_000_000n;
 
 /** Returns the `{ factor, multiplicity }` pairs of |rational|, negative for its denominator. */
 export function factorRational(rational) {
@@ -31,11 +33,32 @@ function findExactPower({ base, exponent }) {
   return raiseRational(createRational(numerator, denominator), exponent.s * exponent.n);
 }
 
+/** multiplyRadicals for the common case of square roots of small integers, or else null. */
+function multiplySmallSquareRoots(powers) {
+  let product = 1n;
+  for (const { base, exponent } of powers) {
+    if (base.d !== 1n || exponent.s * exponent.n !== 1n || exponent.d !== 2n) return null;
+    product *= base.n;
+    if (product > MAX_SMALL_RADICAND) return null;
+  }
+  const root = factorInteger(product).reduce(
+    (total, { factor, multiplicity }) => total * factor ** BigInt(Math.floor(multiplicity / 2)),
+    1n,
+  );
+  const radicand = product / (root * root);
+  const radicals =
+    radicand === 1n ? [] : [{ base: createRational(radicand), exponent: powers[0].exponent }];
+  return { coefficient: createRational(root), radicals };
+}
+
 /**
  * Multiplies `{ base, exponent }` powers of positive rationals. Returns a rational `coefficient`
  * and the remaining `radicals`: √8 gives 2 and √2, and 1/√2 gives 1/2 and √2.
  */
 export function multiplyRadicals(powers) {
+  const smallProduct = multiplySmallSquareRoots(powers);
+  if (smallProduct) return smallProduct;
+
   const isLowRoot = ({ exponent }) => exponent.d <= MAX_SIMPLIFIED_ROOT_INDEX;
   let coefficient = createRational(1);
 
