@@ -60,8 +60,8 @@ export function computeCrossProduct(u, v) {
   );
 }
 
-export function computeLength(vector) {
+export function computeLength(vector, squaredLength = null) {
   const nonzeroComponents = vector.filter((component) => getConstantSign(component) !== 0);
   if (nonzeroComponents.length === 1) return createAbsoluteValue(nonzeroComponents[0]);
-  return simplifyConstant(createSquareRoot(computeDotProduct(vector, vector)));
+  return simplifyConstant(createSquareRoot(squaredLength ?? computeDotProduct(vector, vector)));
 }

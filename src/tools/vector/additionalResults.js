@@ -114,7 +114,7 @@ function describeProjections(problem, { dotProduct, projection, v }, format) {
   if (!projection) return [describeUndefined(label, 'v')];
   const substitutionSides = areEqual(dotProduct, ZERO)
     ? []
-    : [formatMultiple(dotProduct, projection.squaredLength, problem.v, format)];
+    : [formatMultiple(dotProduct, v.squaredLength, problem.v, format)];
   return [
     {
       label,

@@ -1,7 +1,7 @@
 // The steps for the dot product, the cross product, the lengths and the angle.
 import { divideConstants, multiplyConstants } from '../../math/expression/constantArithmetic.js';
 import { ONE, ZERO, areEqual } from '../../math/expression/nodes.js';
-import { CROSS_INDEX_PAIRS, computeDotProduct } from '../../math/vector/vectorAlgebra.js';
+import { CROSS_INDEX_PAIRS } from '../../math/vector/vectorAlgebra.js';
 import { formatDerivation } from '../../typesetting/latex/formatDerivation.js';
 import { formatFraction, formatTuple } from '../../typesetting/latex/latexHelpers.js';
 import { VECTOR_NAMES } from './parseVectorInputs.js';
@@ -70,8 +70,7 @@ function createCrossProductSteps({ u, v }, { crossProduct }, format) {
   ];
 }
 
-function createLengthStep(name, vector, length, format) {
-  const squaredLength = computeDotProduct(vector, vector);
+function createLengthStep(name, vector, { squaredLength, length }, format) {
   return {
     text: LENGTH_STEP_TEXTS[name],
     expr: formatDerivation(
@@ -127,9 +126,7 @@ export function createProductSteps(problem, result, format) {
   return [
     createDotProductStep(problem, result, format),
     ...createCrossProductSteps(problem, result, format),
-    ...VECTOR_NAMES.map((name) =>
-      createLengthStep(name, problem[name], result[name].length, format),
-    ),
+    ...VECTOR_NAMES.map((name) => createLengthStep(name, problem[name], result[name], format)),
     ...createAngleSteps(result, format),
   ];
 }

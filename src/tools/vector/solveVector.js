@@ -14,22 +14,22 @@ import {
 
 /** A zero vector has no `unitVector`, and only a nonzero 2D vector has a `direction` angle. */
 function analyzeVector(components) {
-  const length = computeLength(components);
+  const squaredLength = computeDotProduct(components, components);
+  const length = computeLength(components, squaredLength);
   const isZero = isZeroVector(components);
   return {
+    squaredLength,
     length,
     unitVector: isZero ? null : divideVector(components, length),
     direction: isZero || components.length > 2 ? null : computePolarAngle(...components),
   };
 }
 
-function computeProjection(dotProduct, v, vLength) {
+function computeProjection(dotProduct, v, { squaredLength, length }) {
   if (isZeroVector(v)) return null;
-  const squaredLength = computeDotProduct(v, v);
   return {
-    squaredLength,
     vector: scaleVector(v, divideConstants(dotProduct, squaredLength)),
-    scalar: divideConstants(dotProduct, vLength),
+    scalar: divideConstants(dotProduct, length),
   };
 }
 
@@ -53,6 +53,6 @@ export function solveVector({ u, v }) {
     sum,
     sumLength: computeLength(sum),
     difference: subtractVectors(u, v),
-    projection: computeProjection(dotProduct, v, analyses.v.length),
+    projection: computeProjection(dotProduct, v, analyses.v),
   };
 }

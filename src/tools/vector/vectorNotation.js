@@ -1,11 +1,15 @@
+import { evaluateConstant } from '../../math/expression/approximateConstant.js';
+import { estimateConstant } from '../../math/expression/estimateConstant.js';
 import { containsNode, isRationalNode } from '../../math/expression/nodes.js';
 import { convertToDegrees } from '../../math/vector/angles.js';
-import { formatDerivation } from '../../typesetting/latex/formatDerivation.js';
+import { createSide, formatDerivation } from '../../typesetting/latex/formatDerivation.js';
 import { formatExact, formatResult, roundValue } from '../../typesetting/latex/formatValue.js';
 import { bracketOperand, formatRaised, formatTuple } from '../../typesetting/latex/latexHelpers.js';
 
 // The LaTeX of (5√6 − 5√2)/4 is within this length.
 const MAX_IRRATIONAL_LATEX_LENGTH = 48;
+// Past this, a double is shown in scientific notation, which needs no arbitrary precision.
+const MAX_POSITIONAL_MAGNITUDE = 1e12;
 const LONG_NUMBER_PATTERN = /\.|\d{7}|\\times/;
 
 export const DOT_PRODUCT = 'u \\dotproduct v';
@@ -24,9 +28,14 @@ function formatSimpleForm(node, format) {
   return isShort ? latex : null;
 }
 
+function roundScalar(node, { decimals }) {
+  const isLarge = Math.abs(estimateConstant(node).value) > MAX_POSITIONAL_MAGNITUDE;
+  return roundValue(isLarge && !isRationalNode(node) ? evaluateConstant(node) : node, decimals);
+}
+
 function createScalarForm(node, format) {
   const latex = formatSimpleForm(node, format);
-  return latex ? { latex, isExact: true, isSimple: true } : roundValue(node, format.decimals);
+  return latex ? { latex, isExact: true, isSimple: true } : roundScalar(node, format);
 }
 
 // The steps show each component about 20 times. A `format` lasts for one run of the tool.
@@ -46,7 +55,8 @@ export function hasSimpleForms(nodes, format) {
 
 /** Puts ≈ before `latex` if formatScalar rounds any of the `nodes` that it shows. */
 export function markRoundedScalars(latex, nodes, format) {
-  return nodes.every((node) => getScalarForm(node, format).isExact) ? latex : `\\approx ${latex}`;
+  const isExact = nodes.every((node) => getScalarForm(node, format).isExact);
+  return createSide(latex, isExact);
 }
 
 export function formatScalar(node, format) {
@@ -73,9 +83,9 @@ export function formatComponents(vector, format) {
 }
 
 function formatDecimalVector(vector, format) {
-  const decimals = vector.map((component) => roundValue(component, format.decimals));
-  const latex = formatTuple(decimals.map((decimal) => decimal.latex));
-  return decimals.every(({ isExact }) => isExact) ? latex : `\\approx ${latex}`;
+  const decimals = vector.map((component) => roundScalar(component, format));
+  const isExact = decimals.every((decimal) => decimal.isExact);
+  return createSide(formatTuple(decimals.map((decimal) => decimal.latex)), isExact);
 }
 
 /** One rounded component rounds them all, so that a vector does not mix notations. */

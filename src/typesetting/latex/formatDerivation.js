@@ -8,16 +8,19 @@ const isRounded = (side) => side.startsWith(ROUNDED_PREFIX);
 const removePrefix = (side) => (isRounded(side) ? side.slice(ROUNDED_PREFIX.length) : side);
 const getPrimaryText = (side) => removePrefix(side).split('\\secondary')[0].replace(/ /g, '');
 
+export function createSide(latex, isExact) {
+  return isExact ? latex : ROUNDED_PREFIX + latex;
+}
+
 /** Marks `latex` as rounded if formatValue rounds any of the `values` that it shows. */
 export function markRounded(latex, values, format) {
   const isExact = values.every((value) => formatExact(value, format) !== null);
-  return isExact ? latex : ROUNDED_PREFIX + latex;
+  return createSide(latex, isExact);
 }
 
 /** Returns `combine(sides)`, with the ≈ of any rounded side moved to the front of the result. */
 export function combineSides(sides, combine) {
-  const latex = combine(sides.map(removePrefix));
-  return sides.some(isRounded) ? ROUNDED_PREFIX + latex : latex;
+  return createSide(combine(sides.map(removePrefix)), !sides.some(isRounded));
 }
 
 /** Joins sides with =, and with ≈ from the first rounded one on. A repeated side is dropped. */
