@@ -1,6 +1,7 @@
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import { combineSides, formatDerivation } from '../../typesetting/latex/formatDerivation.js';
 import { bracketOperand, joinTerms } from '../../typesetting/latex/latexHelpers.js';
+import { createGeometricSeriesSteps } from './geometricSeriesSteps.js';
 import { createPowerSumSteps } from './powerSumSteps.js';
 import {
   ELLIPSIS,
@@ -95,12 +96,11 @@ export function explainFormula(problem, result, format) {
     ...(needsTermStep ? [termStep] : []),
     createTotalStep(problem, result, [], format),
   ];
-  const powerSumSteps = createPowerSumSteps(problem, result, format);
-  const methods = powerSumSteps
-    ? [
-        { label: 'Term by term', steps },
-        { label: 'Standard sums', steps: powerSumSteps },
-      ]
-    : undefined;
+  const otherMethods = [
+    { label: 'Standard sums', steps: createPowerSumSteps(problem, result, format) },
+    { label: 'Geometric sum', steps: createGeometricSeriesSteps(problem, result, format) },
+  ].filter((method) => method.steps !== null);
+  const methods =
+    otherMethods.length > 0 ? [{ label: 'Term by term', steps }, ...otherMethods] : undefined;
   return { title: formatPlainText(summation).replace('Σ', 'Sum'), explanation: { steps, methods } };
 }

@@ -47,7 +47,7 @@ function formatWorkedQuotient(firstTerm, { powerComplement, denominator }, forma
   });
 }
 
-function createSumSteps({ firstTerm, commonRatio, termCount: n }, result, format) {
+export function createGeometricSumSteps({ firstTerm, commonRatio, termCount: n }, result, format) {
   const power = formatRatioPower(commonRatio, n, format);
   const substitution = formatFraction(
     `${formatExactOperand(firstTerm, format)} \\cdot (1 - ${power})`,
@@ -110,7 +110,10 @@ function createSteps(problem, result, format) {
   }
   const finiteSteps = result.hasUnitRatio
     ? createUnitRatioSteps(problem, result, format)
-    : [...createSumSteps(problem, result, format), ...createLastTermSteps(problem, result, format)];
+    : [
+        ...createGeometricSumSteps(problem, result, format),
+        ...createLastTermSteps(problem, result, format),
+      ];
   return [...finiteSteps, ...createInfiniteSumSteps(problem, result, format)];
 }
 

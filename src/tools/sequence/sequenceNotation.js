@@ -1,5 +1,6 @@
 // LaTeX for the values of a sequence, which are constant nodes or approximations.
 import { isApproximation } from '../../math/sequence/approximation.js';
+import { createSide } from '../../typesetting/latex/formatDerivation.js';
 import { formatSyntax } from '../../typesetting/latex/formatSyntax.js';
 import { formatExact, formatResult, roundValue } from '../../typesetting/latex/formatValue.js';
 import { formatSymbolName } from '../../typesetting/latex/latexHelpers.js';
@@ -14,7 +15,7 @@ export const ELLIPSIS = '\\ldots';
 export function formatFixed(value, decimals) {
   if (isApproximation(value)) return `\\approx ${roundApproximation(value, decimals)}`;
   const { latex, isExact } = roundValue(value, decimals);
-  return isExact ? latex : `\\approx ${latex}`;
+  return createSide(latex, isExact);
 }
 
 export function findExactForm(value, format) {

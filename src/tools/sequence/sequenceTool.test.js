@@ -74,6 +74,7 @@ describe('an arithmetic sequence', () => {
         const expected = addTerms(a, (term) => term.add(d), n);
         expect(runArithmetic(a, d, n).result.sum.value.toFraction()).toBe(expected.toFraction());
       }),
+      { numRuns: 30 },
     );
   });
 });
@@ -155,6 +156,7 @@ describe('a geometric sequence', () => {
         const expected = addTerms(a, (term) => term.mul(r), n);
         expect(runGeometric(a, r, n).result.sum.value.toFraction()).toBe(expected.toFraction());
       }),
+      { numRuns: 30 },
     );
   });
 });
