@@ -1,5 +1,6 @@
 import { createRational } from '../numbers/rational.js';
-import { applyCofactorSign, getMinor } from './expandDeterminant.js';
+import { computeMinors } from './computeMinors.js';
+import { applyCofactorSign } from './expandDeterminant.js';
 import { mapMatrix, transposeMatrix } from './matrices.js';
 import {
   compareReals,
@@ -33,9 +34,7 @@ function isSingular(matrix, determinant) {
 /** Returns `{ cofactors, adjugate, inverse }` for a real matrix, or null if it is singular. */
 export function invertMatrix(matrix, determinant) {
   if (isSingular(matrix, determinant)) return null;
-  const cofactors = mapMatrix(matrix, (_, rowIndex, columnIndex) =>
-    applyCofactorSign(getMinor(matrix, rowIndex, columnIndex), rowIndex, columnIndex),
-  );
+  const cofactors = mapMatrix(computeMinors(matrix), applyCofactorSign);
   const adjugate = transposeMatrix(cofactors);
   const inverse = mapMatrix(adjugate, (entry) => divideReals(entry, determinant));
   return { cofactors, adjugate, inverse };

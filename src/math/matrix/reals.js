@@ -7,7 +7,12 @@ import {
   multiplyConstants,
   simplifyConstant,
 } from '../expression/constantArithmetic.js';
-import { createPower, createSquareRoot, createSum } from '../expression/constructors.js';
+import {
+  createNegation,
+  createPower,
+  createSquareRoot,
+  createSum,
+} from '../expression/constructors.js';
 import {
   containsNode,
   convertToNode,
@@ -121,7 +126,9 @@ export function multiplyReals(left, right) {
 }
 
 export function negateReal(real) {
-  return isRational(real) ? real.neg() : multiplyReals(ONE.neg(), real);
+  return isRational(real)
+    ? real.neg()
+    : computeReal([real], (decimal) => decimal.neg(), createNegation);
 }
 
 export function subtractReals(minuend, subtrahend) {

@@ -10,6 +10,7 @@ import {
   negateReal,
 } from '../../math/matrix/reals.js';
 import { getParts, isComplex } from '../../math/matrix/scalars.js';
+import { createSide } from '../../typesetting/latex/formatDerivation.js';
 import {
   formatDecimal,
   formatEquation,
@@ -57,7 +58,7 @@ export function createMatrixNotation(format) {
 
   /** Returns a side for formatDerivation: `latex`, after ≈ if one of its `scalars` is rounded. */
   function markRounded(latex, scalars) {
-    return scalars.every(isExact) ? latex : `\\approx ${latex}`;
+    return createSide(latex, scalars.every(isExact));
   }
 
   function formatTerm([scalar, latex]) {

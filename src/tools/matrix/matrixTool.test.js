@@ -54,11 +54,16 @@ describe('inputs', () => {
     });
   });
 
-  test('more than 32 functions are refused', () => {
-    const cell = `${'sin('.repeat(9)}1`;
+  test('more than 16 different functions are refused', () => {
+    const cell = `${'sin('.repeat(17)}1`;
     expect(runMatrix('inverse', `${cell} ${cell}; ${cell} ${cell}`).errors).toEqual({
-      cells: expect.stringContaining('at most 32 functions'),
+      cells: expect.stringContaining('at most 16 different functions'),
     });
+  });
+
+  test('more than 6 different inverse functions and fractional powers are refused', () => {
+    const matrixText = 'atan(2)+2^0.37 atan(3)+3^0.37; atan(5)+5^0.37 atan(7)';
+    expect(runMatrix('inverse', matrixText).errors.cells).toMatch('at most 6 different inverse');
   });
 
   test('entries with thousands of digits are refused', () => {

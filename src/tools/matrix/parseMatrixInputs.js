@@ -1,4 +1,4 @@
-import { getChildren, isRationalNode } from '../../math/expression/nodes.js';
+import { E, areEqual, getChildren, isRationalNode } from '../../math/expression/nodes.js';
 import { mapMatrix } from '../../math/matrix/matrices.js';
 import { formatLatex } from '../../typesetting/latex/formatLatex.js';
 import { EIGENVALUE_SIZE_MESSAGE, getCellFields, getMatrixSizes } from './matrixInputs.js';
@@ -6,8 +6,10 @@ import { encloseMatrix } from './matrixLatex.js';
 
 // The time of exact elimination grows with the size and with the square of the digit count.
 const MAX_DIGIT_COUNTS_BY_SIZE = { 2: 2000, 3: 1000, 4: 1000 };
-// Each function call and irrational power is evaluated to high precision, which is slow.
-const MAX_FUNCTION_COUNT = 32;
+// Each distinct function call and power is evaluated to high precision. That takes about five
+// times as long for an inverse function or a fractional power as for a sine.
+const MAX_FUNCTION_COUNT = 16;
+const MAX_SLOW_FUNCTION_COUNT = 6;
 
 function listNodes(roots) {
   return roots.flatMap((node) => [node, ...listNodes(getChildren(node))]);
@@ -17,8 +19,18 @@ function countDigits(nodes) {
   return nodes.filter(isRationalNode).reduce((total, { key }) => total + key.length, 0);
 }
 
-function countFunctions(nodes) {
-  return nodes.filter(({ type }) => type === 'call' || type === 'power').length;
+function countDistinct(nodes) {
+  return new Set(nodes.map(({ key }) => key)).size;
+}
+
+function isFunction({ type }) {
+  return type === 'call' || type === 'power';
+}
+
+function isSlowFunction({ type, name, base, exponent }) {
+  if (type === 'call') return name.startsWith('a');
+  if (type !== 'power' || areEqual(base, E)) return false;
+  return !isRationalNode(exponent) || exponent.value.d > 2n;
 }
 
 /** Returns the message for the limit that `entries` exceed, or null. */
@@ -27,8 +39,11 @@ function describeExceededLimit(entries, matrixSize) {
   if (countDigits(nodes) > MAX_DIGIT_COUNTS_BY_SIZE[matrixSize]) {
     return 'These entries have too many digits to work out exactly';
   }
-  if (countFunctions(nodes) > MAX_FUNCTION_COUNT) {
-    return `A matrix can have at most ${MAX_FUNCTION_COUNT} functions, roots and powers in all`;
+  if (countDistinct(nodes.filter(isFunction)) > MAX_FUNCTION_COUNT) {
+    return `A matrix can have at most ${MAX_FUNCTION_COUNT} different functions, roots and powers`;
+  }
+  if (countDistinct(nodes.filter(isSlowFunction)) > MAX_SLOW_FUNCTION_COUNT) {
+    return `A matrix can have at most ${MAX_SLOW_FUNCTION_COUNT} different inverse functions and fractional powers, apart from square roots`;
   }
   return null;
 }

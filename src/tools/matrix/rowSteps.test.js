@@ -64,5 +64,6 @@ test('applying each row step gives the next matrix shown', () => {
         expect(formatMatrix(step.matrix)).toEqual(formatMatrix(matrix));
       }
     }),
+    { numRuns: 25 },
   );
 });

@@ -1,3 +1,4 @@
+import { mapChildren } from '../../math/expression/transform.js';
 import { MathError } from '../../math/MathError.js';
 import { expandDeterminant } from '../../math/matrix/expandDeterminant.js';
 import { findEigenspaces } from '../../math/matrix/findEigenspaces.js';
@@ -25,6 +26,16 @@ const SOLVERS = {
   solve: (augmentedMatrix) => ({ augmentedMatrix, ...solveLinearSystem(augmentedMatrix) }),
 };
 
+/** Makes equal subexpressions one object, so that the digits of each are computed once. */
+function internEntries(entries) {
+  const nodesByKey = new Map();
+  function internNode(node) {
+    if (!nodesByKey.has(node.key)) nodesByKey.set(node.key, mapChildren(node, internNode));
+    return nodesByKey.get(node.key);
+  }
+  return mapMatrix(entries, internNode);
+}
+
 /** Elimination and the determinant disagree only if cancellation lost every correct digit. */
 function getRank(matrix, determinant, { pivotColumnIndexes }) {
   if (!pivotColumnIndexes && !isZero(determinant)) return matrix.length;
@@ -41,7 +52,7 @@ function getRank(matrix, determinant, { pivotColumnIndexes }) {
  * what the operation's solver adds.
  */
 export function solveMatrix(problem) {
-  const rows = mapMatrix(problem.entries, convertToReal);
+  const rows = mapMatrix(internEntries(problem.entries), convertToReal);
   const matrix = rows.map((row) => row.slice(0, rows.length));
   const expansion = expandDeterminant(matrix);
   const determinant = expansion.value;
