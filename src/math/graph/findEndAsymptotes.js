@@ -1,4 +1,5 @@
 // The horizontal and slant asymptotes of a typed function.
+import { isPolynomial } from '../calculus/integration/integrandShapes.js';
 import { findLimit } from '../calculus/limits/findLimit.js';
 import { createNumericPoint, listEndApproaches } from '../calculus/points/points.js';
 import {
@@ -9,7 +10,6 @@ import {
 } from '../expression/constructors.js';
 import { ZERO, areEqual, createNumber } from '../expression/nodes.js';
 import { catchMathError } from '../MathError.js';
-import { getDegreeBound } from '../polynomial/getCoefficients.js';
 import { X, evaluateExactly } from './analysis.js';
 
 const WHOLE_AXIS = { lower: createNumericPoint(-Infinity), upper: createNumericPoint(Infinity) };
@@ -38,8 +38,7 @@ function isOnLine({ canonicalExpression }, { slope, intercept }, { side }) {
 
 /** Returns the distinct `{ slope, intercept }` lines that a function approaches towards ±∞. */
 export function findEndAsymptotes(probe) {
-  const isPolynomial = !Number.isNaN(getDegreeBound(probe.expression, X));
-  if (isPolynomial) return [];
+  if (isPolynomial(probe.expression, X)) return [];
   const lines = listEndApproaches(WHOLE_AXIS).flatMap((approach) => {
     const line = catchMathError(() => findLimitLine(probe, approach)).value;
     return line && !isOnLine(probe, line, approach) ? line : [];

@@ -3,7 +3,6 @@ import { createNumericPoint } from '../calculus/points/points.js';
 import { compileExpression } from '../expression/compileExpression.js';
 import { createProduct, createSum } from '../expression/constructors.js';
 import { ZERO, convertToNode, isRationalNode } from '../expression/nodes.js';
-import { catchMathError } from '../MathError.js';
 import { convertToRational } from '../numbers/rational.js';
 import { listRepetitions } from '../numerics/sampling.js';
 import { evaluateValue } from './analysis.js';
@@ -62,16 +61,17 @@ function listMarkers(analysis, xRange) {
   ];
 }
 
+function evaluateLine(line) {
+  const [slope, intercept] = [line.slope, line.intercept].map(evaluateValue);
+  return slope === 0 ? { y: intercept } : { slope, intercept };
+}
+
 function listAsymptotes({ verticalAsymptotes, endAsymptotes, period, color }, xRange) {
   return [
     ...verticalAsymptotes
       .flatMap((x) => listOccurrences(x, period, xRange))
       .map(({ x }) => ({ x, color })),
-    ...endAsymptotes.map(({ slope, intercept }) => ({
-      y: evaluateValue(intercept),
-      slope: evaluateValue(slope),
-      color,
-    })),
+    ...endAsymptotes.map((line) => ({ ...evaluateLine(line), color })),
   ];
 }
 

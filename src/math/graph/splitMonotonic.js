@@ -12,31 +12,21 @@ import {
   getInteriorValue,
   splitInterval,
 } from '../calculus/points/points.js';
-import { createSearch, solveEquation } from '../calculus/points/solveEquation.js';
-import { compileExpression } from '../expression/compileExpression.js';
+import { createSearch } from '../calculus/points/solveEquation.js';
 import { ZERO, areEqual } from '../expression/nodes.js';
 import { catchMathError } from '../MathError.js';
 import { narrowBoundary } from '../numerics/bisection.js';
 import { countReversals, sampleFunction } from '../numerics/sampling.js';
+import { getDegreeBound } from '../polynomial/getCoefficients.js';
 import { X } from './analysis.js';
+import { ZERO_TOLERANCE, findIsolatedZeros } from './findIsolatedZeros.js';
 
 const MAX_PIECE_COUNT = 80;
 const SAMPLE_INTERVAL_COUNT = 400;
 /** Samples may go against their piece's direction by this fraction of its height, from rounding. */
 const MONOTONIC_TOLERANCE = 1e-6;
-/** A sampled zero is located to about this fraction of its magnitude. */
-const ZERO_TOLERANCE = 1e-4;
 
 const sampleBisector = bisector(({ x }) => x);
-
-/** Solves `expression` = 0, without the sampled zeros where it only underflows, as e^(1/x) does. */
-function findIsolatedZeros(expression, search) {
-  const evaluate = compileExpression(expression);
-  const isUnderflow = (x) => [-1, 1].some((side) => evaluate(x + side * ZERO_TOLERANCE * x) === 0);
-  return solveEquation(expression, ZERO, search).filter(
-    ({ node, value }) => node || !isUnderflow(value),
-  );
-}
 
 /** Returns the points where the function may break or turn, or null if there are too many. */
 function findCuts({ expression }, derivative, interval) {
@@ -84,7 +74,11 @@ function agreesWithSamples({ lower, upper, lowerLimit, upperLimit, sign }, sampl
  */
 export function splitMonotonic(probe, derivative, interval) {
   const { lower, upper } = interval;
-  const samples = sampleFunction(probe.evaluate, lower.value, upper.value, SAMPLE_INTERVAL_COUNT);
+  // Algebra misses no turning point of a line or a parabola, so those need no samples.
+  const samples =
+    getDegreeBound(probe.expression, X) <= 2
+      ? []
+      : sampleFunction(probe.evaluate, lower.value, upper.value, SAMPLE_INTERVAL_COUNT);
   if (!derivative?.isConstant && countReversals(samples) > MAX_PIECE_COUNT) return null;
   const cuts = findCuts(probe, derivative, interval);
   const spans = cuts && splitInterval(interval, cuts);

@@ -26,18 +26,19 @@ export function formatPolylinePath(polylines, viewport, size) {
   return data;
 }
 
-/** Writes the part of the line `y + slope · x` that is in view. */
-function formatSlantedLine({ y, slope }, viewport, size) {
+/** Writes the part of a slanted line that is in view. */
+function formatSlantedLine({ slope, intercept }, viewport, size) {
   'worklet';
-  const bottomX = (viewport.yMin - y) / slope;
-  const topX = (viewport.yMax - y) / slope;
+  const bottomX = (viewport.yMin - intercept) / slope;
+  const topX = (viewport.yMax - intercept) / slope;
   const from = Math.max(viewport.xMin, Math.min(bottomX, topX));
   const to = Math.min(viewport.xMax, Math.max(bottomX, topX));
   if (from >= to) return '';
-  return formatPolylinePath([[from, y + slope * from, to, y + slope * to]], viewport, size);
+  const segment = [from, slope * from + intercept, to, slope * to + intercept];
+  return formatPolylinePath([segment], viewport, size);
 }
 
-/** Each of `lines` is `{ x }` if it is vertical, or else its intercept `{ y }` and optional `slope`. */
+/** Each of `lines` is `{ x }` if vertical, `{ y }` if horizontal, or else `{ slope, intercept }`. */
 export function formatLinePath(lines, viewport, size) {
   'worklet';
   let data = '';

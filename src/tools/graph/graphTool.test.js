@@ -86,6 +86,7 @@ describe('typed functions', () => {
     ['xe^(1/x)', { Increasing: '−10 < x < 0, 1 < x < 10', 'x-intercepts': NONE }],
     ['x/10-floor(x/10)', { 'x-intercepts': '(−10, 0), (0, 0), (10, 0)' }],
     ['xe^(-x^2)', { Increasing: '−√2/2 < x < √2/2' }],
+    ['x-1-1/x', { 'x-intercepts': '((1 − √5)/2, 0), ((1 + √5)/2, 0)' }],
     ['sqrt(-x)', { [RANGE]: '0 ≤ y ≤ 3.16 (rounded)' }],
     ['(-2)^x', { 'y-intercept': '(0, 1)' }],
     ['ln(x-20)', { 'In this x range': 'Outside domain' }],
@@ -95,6 +96,15 @@ describe('typed functions', () => {
 
   test('writes the derivative in the typed letter', () => {
     expect(readStepFormulas([defineTyped('t^2-2t')])).toContain('f′(t) = 2t − 2');
+  });
+
+  test('gives the plot the slope and the intercept of a slant asymptote', () => {
+    const { findFeatures } = createGraphPlot(runGraph([defineTyped('2x-1+1/x')]));
+    expect(findFeatures(DEFAULT_RANGE).asymptotes).toContainEqual({
+      slope: 2,
+      intercept: -1,
+      color: 'orange',
+    });
   });
 
   test('labels the result as numeric', () => {
