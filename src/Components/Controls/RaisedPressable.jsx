@@ -9,14 +9,16 @@ import { BORDER_WIDTHS, DURATIONS_MS, OPACITIES, PRESS_DEPTHS, RADII } from '@/t
 /**
  * The pressable surface of every card, button and key. Its face moves down onto the bottom
  * border with a transform, so the layout around it never changes. `style` positions the whole
- * control and `faceStyle` lays out its content.
+ * control and `faceStyle` lays out its content. The haptic waits for the release, because a scroll
+ * also starts with a touch, unless `hasImmediateHaptic` is set.
  */
 export function RaisedPressable({
   tone = 'neutral',
   radius = RADII.control,
   depth = PRESS_DEPTHS.control,
   disabled = false,
-  onPressIn,
+  hasImmediateHaptic = false,
+  onPress,
   onPressOut,
   style,
   faceStyle,
@@ -30,10 +32,14 @@ export function RaisedPressable({
   const backgroundColor = colors[TONES[tone].background];
   const borderColor = colors[TONES[tone].border];
 
-  function handlePressIn(event) {
+  function handlePressIn() {
     faceOffset.set(withTiming(depth, { duration: DURATIONS_MS.pressIn }));
-    haptics.playImpact();
-    onPressIn?.(event);
+    if (hasImmediateHaptic) haptics.playImpact();
+  }
+
+  function handlePress(event) {
+    if (!hasImmediateHaptic) haptics.playImpact();
+    onPress?.(event);
   }
 
   function handlePressOut(event) {
@@ -45,6 +51,9 @@ export function RaisedPressable({
     <Pressable
       role="button"
       disabled={disabled}
+      // Android otherwise fades each child by itself, and the base shows through the face.
+      needsOffscreenAlphaCompositing={disabled}
+      onPress={handlePress}
       onPressIn={handlePressIn}
       onPressOut={handlePressOut}
       style={[{ paddingBottom: depth, borderRadius: radius }, disabled && styles.disabled, style]}

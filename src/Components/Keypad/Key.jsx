@@ -6,7 +6,7 @@ import { Icon } from '@/Components/Controls/Icon';
 import { RaisedPressable } from '@/Components/Controls/RaisedPressable';
 import { TONES } from '@/Components/Controls/tones';
 import { Formula } from '@/Components/Formula/Formula';
-import { RADII } from '@/theme/dimensions';
+import { RADII, SPACING } from '@/theme/dimensions';
 import { MAX_CHROME_FONT_SCALE } from '@/theme/typography';
 
 const REPEAT_DELAY_MS = 400;
@@ -39,9 +39,11 @@ export const Key = memo(function Key({ definition, onPress }) {
 
   return (
     <RaisedPressable
+      hasImmediateHaptic
       aria-label={definition.label}
       tone={definition.tone ?? 'muted'}
       radius={RADII.key}
+      hitSlop={SPACING.xxs}
       delayLongPress={REPEAT_DELAY_MS}
       onPress={() => onPress(definition)}
       onLongPress={definition.repeats ? startRepeating : undefined}
