@@ -1,12 +1,14 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
-import Svg, { G, Line, Path, Text as SvgText } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G, Line, Path } from 'react-native-svg';
 
 import { FlatPressable } from '@/Components/Controls/FlatPressable';
 import { layoutHistogram } from '@/Components/Data/layoutHistogram';
+import { ChartText } from '@/Components/Plot/ChartText';
 import { useColors } from '@/hooks/useColors';
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { useFontScale } from '@/hooks/useFontScale';
 import { BORDER_WIDTHS, CARD_INSET, OPACITIES, SPACING } from '@/theme/dimensions';
-import { FONT_FAMILIES, MAX_CHROME_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
+import { MAX_CHROME_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
 
 const BAR_OPACITY = 0.8;
 const ARROW_SIZE = 7;
@@ -14,7 +16,6 @@ const REFERENCE_DASHES = '5 3';
 
 function Axes({ layout: { countTicks, edgeLabels, axisX, baseline, height }, width, fontSize }) {
   const colors = useColors();
-  const textProps = { fontFamily: FONT_FAMILIES.body, fontSize, fill: colors.textSecondary };
   return (
     <>
       {countTicks.map(({ text, y }) => (
@@ -26,9 +27,14 @@ function Axes({ layout: { countTicks, edgeLabels, axisX, baseline, height }, wid
             y2={y}
             stroke={y === baseline ? colors.border : colors.gridLine}
           />
-          <SvgText x={axisX - SPACING.xs} y={y + fontSize / 3} textAnchor="end" {...textProps}>
+          <ChartText
+            x={axisX - SPACING.xs}
+            y={y + fontSize / 3}
+            textAnchor="end"
+            fontSize={fontSize}
+          >
             {text}
-          </SvgText>
+          </ChartText>
         </G>
       ))}
       {edgeLabels.map(({ text, edgeX, x }) => (
@@ -40,9 +46,9 @@ function Axes({ layout: { countTicks, edgeLabels, axisX, baseline, height }, wid
             y2={baseline + SPACING.xs}
             stroke={colors.inputBorder}
           />
-          <SvgText x={x} y={height - SPACING.xxs} textAnchor="middle" {...textProps}>
+          <ChartText x={x} y={height - SPACING.xxs} fontSize={fontSize}>
             {text}
-          </SvgText>
+          </ChartText>
         </G>
       ))}
     </>
@@ -80,16 +86,9 @@ function Marker({ marker, layout: { top, baseline }, fontSize }) {
       ) : (
         <EdgeArrow marker={marker} y={baseline - 2 * ARROW_SIZE} color={color} />
       )}
-      <SvgText
-        x={labelX}
-        y={fontSize}
-        textAnchor="middle"
-        fontFamily={FONT_FAMILIES.bodyBold}
-        fontSize={fontSize}
-        fill={color}
-      >
+      <ChartText x={labelX} y={fontSize} font="bodyBold" fontSize={fontSize} fill={color}>
         {text}
-      </SvgText>
+      </ChartText>
     </G>
   );
 }
@@ -98,7 +97,7 @@ function Marker({ marker, layout: { top, baseline }, fontSize }) {
 export function HistogramChart({ histogram, selectedIndex, onBarPress }) {
   const colors = useColors();
   const width = useContentWidth() - CARD_INSET;
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHROME_FONT_SCALE);
+  const fontScale = useFontScale(MAX_CHROME_FONT_SCALE);
   const fontSize = TEXT_STYLES.plotLabel.fontSize * fontScale;
   const layout = layoutHistogram(histogram, width, fontSize);
   const unselectedOpacity = selectedIndex === null ? BAR_OPACITY : OPACITIES.disabled;

@@ -1,13 +1,16 @@
 import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import Svg from 'react-native-svg';
 
 import { Card } from '@/Components/Controls/Card';
 import { PlotGrid } from '@/Components/Plot/PlotGrid';
-import { PlotShapes } from '@/Components/Plot/PlotShapes';
+import { PlotCurves, PlotMarkers } from '@/Components/Plot/PlotShapes';
 import { PointCallout } from '@/Components/Plot/PointCallout';
+import { TickLabel } from '@/Components/Plot/TickLabel';
 import { usePlotCamera } from '@/Components/Plot/usePlotCamera';
 import { usePlotGesture } from '@/Components/Plot/usePlotGesture';
+import { usePlotTicks } from '@/Components/Plot/usePlotTicks';
 import { usePointSelection } from '@/Components/Plot/usePointSelection';
 import { ZoomControls } from '@/Components/Plot/ZoomControls';
 import { useContentWidth } from '@/hooks/useContentWidth';
@@ -41,7 +44,7 @@ function useRegionFeatures(findFeatures, { xMin, xMax }) {
  *   A periodic curve can also give the `cycle` that sampleCurve describes.
  * - `points`: `[{ x, y, color, latex? }]`. A tap on a marker shows its `latex`.
  * - `asymptotes`: `[{ x, color }]` for vertical and `[{ y, color }]` for horizontal dashed lines
- * - `areas`: `[{ evaluate, from, to, color }]`, shaded to the x-axis. A bound may be infinite.
+ * - `areas`: `[{ evaluate, from, to, color }]`, shaded to the x-axis. Both bounds lie in `viewport`.
  * - `hasEqualScales`: widens one range, so that angles are true
  * - `xTickUnit`: 'number', 'pi' or 'degree'
  * - `renderOverlay({ toScreenX, toScreenY })`: more SVG elements, for a plot that is not interactive
@@ -75,6 +78,7 @@ export function Plot({
     size,
     { isInteractive, resetKey },
   );
+  const ticks = usePlotTicks(region, xTickUnit);
   const features = useRegionFeatures(findFeatures, region.viewport) ?? { points, asymptotes };
   const { selectedPoint, handlers } = usePointSelection(camera, curves, features.points);
   const gesture = usePlotGesture(camera, isInteractive, handlers);
@@ -85,13 +89,26 @@ export function Plot({
       <GestureDetector gesture={gesture} touchAction={isInteractive ? 'none' : 'pan-y'}>
         <View accessible role="img" aria-label={description} collapsable={false} style={size}>
           <View aria-hidden style={styles.drawing}>
-            <PlotGrid camera={camera} region={region} xTickUnit={xTickUnit} />
-            <PlotShapes camera={camera} region={region} curves={curves} areas={areas} {...features}>
+            <Svg {...size} style={StyleSheet.absoluteFill}>
+              <PlotGrid camera={camera} ticks={ticks} />
+              <PlotCurves
+                camera={camera}
+                region={region}
+                curves={curves}
+                areas={areas}
+                asymptotes={features.asymptotes}
+              />
+            </Svg>
+            {ticks.map((tick) => (
+              <TickLabel key={tick.axis + tick.value} camera={camera} {...tick} />
+            ))}
+            <Svg {...size} style={StyleSheet.absoluteFill}>
               {renderOverlay?.({
                 toScreenX: (x) => projectX(x, homeViewport, size),
                 toScreenY: (y) => projectY(y, homeViewport, size),
               })}
-            </PlotShapes>
+              <PlotMarkers camera={camera} points={features.points} />
+            </Svg>
           </View>
         </View>
       </GestureDetector>

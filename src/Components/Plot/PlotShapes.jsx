@@ -1,6 +1,4 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg from 'react-native-svg';
 
 import { resolvePlotColor } from '@/Components/Plot/plotColors';
 import { PlotPath } from '@/Components/Plot/PlotPath';
@@ -40,14 +38,13 @@ function addAsymptoteBreakpoints(curve, asymptotes) {
   return { ...curve, breakpoints: [...breakpoints, ...poles.map(({ x }) => x)] };
 }
 
-/** The areas, asymptotes, curves and markers of a Plot, sampled over `region`. */
-export const PlotShapes = memo(function PlotShapes(props) {
-  const { camera, region, curves, points, asymptotes, areas, children } = props;
+/** The areas, asymptotes and curves of a Plot, sampled over `region`. */
+export const PlotCurves = memo(function PlotCurves({ camera, region, curves, asymptotes, areas }) {
   const colors = useColors();
   const { viewport, size } = region;
 
   return (
-    <Svg {...camera.size} style={StyleSheet.absoluteFill}>
+    <>
       {areas.map((area, index) => (
         <PlotPath
           key={index}
@@ -76,17 +73,20 @@ export const PlotShapes = memo(function PlotShapes(props) {
           stroke={resolvePlotColor(colors, curve.color)}
         />
       ))}
-      {children}
-      {groupByColor(points).map(([color, centers], index) => (
-        <PlotPath
-          key={index}
-          {...MARKER_PROPS}
-          camera={camera}
-          shapes={centers}
-          fill={colors.cardBackground}
-          stroke={resolvePlotColor(colors, color)}
-        />
-      ))}
-    </Svg>
+    </>
   );
+});
+
+export const PlotMarkers = memo(function PlotMarkers({ camera, points }) {
+  const colors = useColors();
+  return groupByColor(points).map(([color, centers], index) => (
+    <PlotPath
+      key={index}
+      {...MARKER_PROPS}
+      camera={camera}
+      shapes={centers}
+      fill={colors.cardBackground}
+      stroke={resolvePlotColor(colors, color)}
+    />
+  ));
 });

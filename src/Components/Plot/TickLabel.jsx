@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { AppText } from '@/Components/Controls/AppText';
 import { useColors } from '@/hooks/useColors';
 import { clampValue, projectX, projectY } from '@/math/plotting/viewport';
-import { SPACING } from '@/theme/dimensions';
+import { RADII, SPACING } from '@/theme/dimensions';
 import { MAX_CHROME_FONT_SCALE } from '@/theme/typography';
 
 const AXIS_GAP = SPACING.xs + SPACING.xxs;
@@ -44,7 +44,7 @@ export const TickLabel = memo(function TickLabel({ camera, axis, value, label, w
         color="textSecondary"
         numberOfLines={1}
         maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
-        style={{ backgroundColor: colors.cardBackground }}
+        style={[styles.text, { backgroundColor: colors.plotLabelBackground }]}
       >
         {label}
       </AppText>
@@ -54,6 +54,7 @@ export const TickLabel = memo(function TickLabel({ camera, axis, value, label, w
 
 const styles = StyleSheet.create({
   box: { position: 'absolute', top: 0, left: 0 },
+  text: { paddingHorizontal: SPACING.xxs, borderRadius: RADII.badge },
   x: { alignItems: 'center' },
   y: { alignItems: 'flex-end' },
 });

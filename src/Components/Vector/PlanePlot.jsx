@@ -1,5 +1,6 @@
-import { G, Path, Text as SvgText } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
+import { ChartText } from '@/Components/Plot/ChartText';
 import { Plot } from '@/Components/Plot/Plot';
 import { getArrowPathProps, sortForDrawing } from '@/Components/Vector/arrowStyles';
 import { useColors } from '@/hooks/useColors';
@@ -10,7 +11,7 @@ import {
   getLabelPosition,
   getSignedAngle,
 } from '@/math/vector/arrowGeometry';
-import { FONT_FAMILIES, FORMULA_SIZES } from '@/theme/typography';
+import { FORMULA_SIZES } from '@/theme/typography';
 
 const PLOT_HEIGHT = 280;
 const MARGIN_FRACTION = 0.25;
@@ -30,16 +31,15 @@ function fitOriginAndTips(tips) {
 
 function PlotLetter({ position, color, children }) {
   return (
-    <SvgText
+    <ChartText
       x={position.x}
       y={position.y + BASELINE_OFFSET}
-      textAnchor="middle"
-      fontFamily={FONT_FAMILIES.mathItalic}
+      font="mathItalic"
       fontSize={FORMULA_SIZES.tile}
       fill={color}
     >
       {children}
-    </SvgText>
+    </ChartText>
   );
 }
 
