@@ -1,55 +1,54 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/Components/Controls/AppText';
+import { TILE_GAP, TILE_PADDING, arrangeTiles } from '@/Components/Tool/arrangeTiles';
 import { FactValue } from '@/Components/Tool/FactValue';
 import { useColors } from '@/hooks/useColors';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { useFontScale } from '@/hooks/useFontScale';
 import { RADII, SPACING } from '@/theme/dimensions';
 
-const TILE_INSET = 2 * (SPACING.lg + SPACING.md);
+const ROW_INSET = 2 * SPACING.lg;
+const VALUE_INSET = ROW_INSET + 2 * TILE_PADDING;
 
-/** Tiles go in rows of three, after as many rows of two as it takes to leave none over. */
-function getMinWidth(index, tileCount) {
-  const pairedTileCount = [0, 4, 2][tileCount % 3];
-  if (index < pairedTileCount) return '44%';
-  // A lone row of three has no fourth tile to keep out, so it may shrink on a narrow screen.
-  return tileCount === 3 ? '22%' : '26%';
-}
-
-/** The secondary values of a result. A tile that needs more room takes its own row. */
+/** The secondary values of a result. A tile that is alone in its row has its value on the right. */
 export function ResultTiles({ tiles }) {
   const colors = useColors();
-  return (
-    <View style={styles.grid}>
-      {tiles.map((tile, index) => (
+  const rows = arrangeTiles(tiles, useContentWidth() - ROW_INSET, useFontScale());
+
+  return rows.map((row, rowIndex) => (
+    <View key={rowIndex} style={styles.row}>
+      {row.map((tile, index) => (
         <View
           key={index}
           style={[
             styles.tile,
-            tiles.length === 1 && styles.singleTile,
-            { minWidth: getMinWidth(index, tiles.length), backgroundColor: colors.cardBackground },
+            row.length === 1 && styles.singleTile,
+            { backgroundColor: colors.cardBackground },
           ]}
         >
           <AppText variant="caption" color="textSecondary">
             {tile.label}
           </AppText>
-          <FactValue fact={tile} size="tile" minSize="label" inset={TILE_INSET} />
+          <FactValue fact={tile} size="tile" minSize="label" inset={VALUE_INSET} />
         </View>
       ))}
     </View>
-  );
+  ));
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  // The width of text is an estimate, so a row may still need to wrap.
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
   tile: {
     flexGrow: 1,
-    maxWidth: '100%',
     rowGap: SPACING.xxs,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: TILE_PADDING,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.key,
   },
   singleTile: {
+    width: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
