@@ -1,7 +1,6 @@
-import { copyToClipboard, pasteValues } from './support/dataActions.js';
+import { copyToClipboard, pasteValues } from './support/clipboardActions.js';
 import { expect, test } from './support/fixtures.js';
 
-const TOAST_ANIMATION_MS = 800;
 const LONG_LIST = Array.from({ length: 5000 }, (_, index) => `${index % 100}.5`).join('\n');
 
 test.beforeEach(({ app }) => app.openTool('data'));
@@ -49,9 +48,6 @@ test('Enter starts a new line in the values', async ({ app, page }) => {
 test('Undo restores the values that Paste replaced', async ({ app }) => {
   await app.fillFields({ Values: '5.2, 5.1' });
   await pasteValues(app, '7 8 9');
-  // A tap misses the button while the toast slides in.
-  await app.getButton('Undo').waitFor();
-  await app.page.waitForTimeout(TOAST_ANIMATION_MS);
   await app.tapButton('Undo');
   await expect(app.getField('Values')).toHaveValue('5.2, 5.1');
 });

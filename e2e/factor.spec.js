@@ -1,5 +1,7 @@
 import { expect, test } from './support/fixtures.js';
 
+const SCROLL_DELAY_MS = 300;
+
 test.beforeEach(({ app }) => app.openTool('factor'));
 
 test('1. Factoring: 1, −5, 6 shows (x − 2)(x − 3) and Δ = 1', async ({ app }) => {
@@ -42,4 +44,15 @@ test('the keypad and a hardware keyboard share one caret', async ({ app, page })
   await app.tapButton('2');
   await page.keyboard.type('3');
   await expect(app.getField('a')).toHaveValue('1234');
+});
+
+test('opening a section with the keypad up does not scroll back to the field', async ({
+  app,
+  page,
+}) => {
+  await app.getButton(/^Try/).first().tap();
+  await app.getField('a').tap();
+  await app.tapButton('Check my answer');
+  await page.waitForTimeout(SCROLL_DELAY_MS);
+  await expect(app.getButton('Check my answer')).toBeInViewport();
 });

@@ -1,4 +1,7 @@
+import { pasteValues } from './support/clipboardActions.js';
 import { expect, test } from './support/fixtures.js';
+
+const LONG_LIST = Array.from({ length: 10_000 }, (_, index) => index + 1).join(', ');
 
 test.beforeEach(({ app }) => app.openTool('sequence'));
 
@@ -12,11 +15,19 @@ test('3. Arithmetic sum: 3, 3, 8 shows 108.00 with the formula substituted', asy
 });
 
 test('sums 10,000 pasted terms', async ({ app }) => {
-  const terms = Array.from({ length: 10_000 }, (_, index) => index + 1);
   await app.selectOption('Custom');
-  await app.fillFields({ Terms: terms.join(', ') });
+  await pasteValues(app, LONG_LIST);
 
   await expect(app.getButton('S sub n equals 50005000.00')).toBeInViewport();
+});
+
+test('edits a long list one part at a time', async ({ app }) => {
+  await app.selectOption('Custom');
+  await pasteValues(app, LONG_LIST);
+  await app.tapButton('Edit terms');
+  await app.tapButton('Next part');
+
+  await expect(app.getField('Terms')).toHaveValue(/^323, 324, .* 623,$/);
 });
 
 test('names the index of an undefined term', async ({ app, page }) => {

@@ -3,7 +3,7 @@ import { processColor } from 'react-native';
 
 import { createColors } from '@/theme/colors';
 
-import { DEBOUNCE_MS, advanceTime, fillFields, openTool, pressControl } from './renderApp';
+import { fillFields, openTool, pressControl } from './renderApp';
 
 const UNFINISHED_ERROR_DELAY_MS = 1000;
 const COLORS = createColors({ colorScheme: 'light', moduleId: 'juniorHigh' });

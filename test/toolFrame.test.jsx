@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 
 import { TOOL_VIEWS } from '@/Components/Tool/toolViews';
 
@@ -14,6 +14,13 @@ import {
 } from './renderApp';
 
 const COEFFICIENTS = { a: '1', b: '-5', c: '6' };
+const TAP_INTERVAL_MS = 500;
+
+function reportCaret(label, index) {
+  fireEvent(screen.getByLabelText(label), 'selectionChange', {
+    nativeEvent: { selection: { start: index, end: index } },
+  });
+}
 
 test('the result appears 250 ms after the last change', async () => {
   await openTool('factor');
@@ -46,11 +53,37 @@ test('a key inserts at the caret', async () => {
   await openTool('factor');
   focusField('a');
   pressKeys('1', '3');
-  fireEvent(screen.getByLabelText('a'), 'selectionChange', {
-    nativeEvent: { selection: { start: 1, end: 1 } },
-  });
+  await advanceTime(TAP_INTERVAL_MS);
+  reportCaret('a', 1);
   pressKeys('2');
   expect(screen.getByLabelText('a')).toHaveDisplayValue('123');
+});
+
+test('a late selection event of an earlier key does not move the caret', async () => {
+  await openTool('factor');
+  focusField('a');
+  pressKeys('1', '2');
+  reportCaret('a', 1);
+  pressKeys('3');
+  expect(screen.getByLabelText('a')).toHaveDisplayValue('123');
+});
+
+test('the caret event that follows Next does not undo its selection', async () => {
+  await openTool('factor');
+  await fillFields({ b: '99' }, 0);
+  focusField('a');
+  pressKeys('Next');
+  reportCaret('b', 2);
+  pressKeys('7');
+  expect(screen.getByLabelText('b')).toHaveDisplayValue('7');
+});
+
+test('closing the system keyboard ends editing only on Android', async () => {
+  await openTool('factor');
+  focusField('a');
+  pressKeys('Expression keys', 'ABC');
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', { endCoordinates: { height: 0 } }));
+  expect(screen.queryByLabelText('Keypad') === null).toBe(Platform.OS === 'android');
 });
 
 test('Delete repeats while it is held', async () => {
@@ -122,9 +155,11 @@ test('tapping the answer copies it', async () => {
 test('a new result is announced', async () => {
   await openTool('factor');
   await fillFields({ a: '1', b: '0', c: '1' });
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'Factored form: No real factors',
-  );
+  const { mock } = Platform.select({
+    ios: AccessibilityInfo.announceForAccessibilityWithOptions,
+    android: AccessibilityInfo.announceForAccessibility,
+  });
+  expect(mock.lastCall[0]).toBe('Factored form: No real factors');
 });
 
 test('a screen that throws shows the recovery view', async () => {

@@ -1,4 +1,4 @@
-import { pasteValues } from '../support/dataActions.js';
+import { pasteValues } from '../support/clipboardActions.js';
 
 async function openExample(app, title) {
   await app.openTool('data');

@@ -1,3 +1,5 @@
+import { createStore } from 'zustand';
+
 import { createJsonStorage } from '@/services/storage/createJsonStorage';
 import { createSavedRepository } from '@/services/storage/createSavedRepository';
 import { createSavedStore } from '@/stores/savedStore';
@@ -8,6 +10,8 @@ export function createStores(services) {
   return {
     settingsStore: createSettingsStore(jsonStorage),
     savedStore: createSavedStore(createSavedRepository(jsonStorage, services)),
+    // `footerTop` is the window position of the open tool's keypad or buttons, which toasts avoid.
+    layoutStore: createStore(() => ({ footerTop: null })),
     // getToolStore fills this map on demand, which keeps the math out of the app's start-up.
     toolStores: new Map(),
   };

@@ -6,7 +6,7 @@ import { RaisedPressable } from '@/Components/Controls/RaisedPressable';
 import { TONES } from '@/Components/Controls/tones';
 import { PRESS_DEPTHS, SIZES, SPACING } from '@/theme/dimensions';
 
-export function Button({ label, icon, tone = 'neutral', ...pressableProps }) {
+export function Button({ label, icon, tone = 'neutral', maxFontScale, ...pressableProps }) {
   const textColor = TONES[tone].text;
   return (
     <RaisedPressable
@@ -17,7 +17,12 @@ export function Button({ label, icon, tone = 'neutral', ...pressableProps }) {
       {...pressableProps}
     >
       {icon && <Icon name={icon} color={textColor} />}
-      <AppText variant="button" color={textColor} style={styles.label}>
+      <AppText
+        variant="button"
+        color={textColor}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </RaisedPressable>

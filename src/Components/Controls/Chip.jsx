@@ -16,6 +16,7 @@ export function Chip({
   icon,
   isSelected,
   tone = isSelected ? 'selected' : 'neutral',
+  maxFontScale,
   style,
   children,
   ...pressableProps
@@ -36,7 +37,13 @@ export function Chip({
       >
         {icon && <Icon name={icon} size="small" color={text} />}
         {label !== undefined && (
-          <AppText variant="chip" color={text} numberOfLines={1} style={styles.label}>
+          <AppText
+            variant="chip"
+            color={text}
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale}
+            style={styles.label}
+          >
             {label}
           </AppText>
         )}

@@ -4,6 +4,7 @@ import { AppText } from '@/Components/Controls/AppText';
 import { Button } from '@/Components/Controls/Button';
 import { Icon } from '@/Components/Controls/Icon';
 import { ScreenScrollView } from '@/Components/Controls/ScreenScrollView';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useColors } from '@/hooks/useColors';
 import { BORDER_WIDTHS, PRESS_DEPTHS, RADII, SIZES, SPACING } from '@/theme/dimensions';
 
@@ -12,6 +13,7 @@ const ILLUSTRATION_SIZE = 2 * SIZES.iconBadge;
 /** Fills a screen that has nothing else to show, and offers the next `action`. */
 export function StatusView({ icon, message, detail, action }) {
   const colors = useColors();
+  useAnnouncement(message);
   return (
     <ScreenScrollView>
       <View style={styles.container}>

@@ -27,11 +27,14 @@ export function TextField({
   header,
   isActive = false,
   isInvalid = false,
+  isCentered = false,
   style,
   inputStyle,
   ...inputProps
 }) {
   const colors = useColors();
+  // On Android, centered text counts as scrollable, so a drag on it would not scroll the screen.
+  const ignoresTouches = isCentered && !isActive && Platform.OS === 'android';
   return (
     <Pressable
       ref={containerRef}
@@ -41,7 +44,8 @@ export function TextField({
       style={[styles.frame, getFrameStyle(colors, { isActive, isInvalid }), style]}
     >
       {header}
-      <View style={styles.row}>
+      {/* If this view were flattened on focus, Android would detach the input and blur it. */}
+      <View style={[styles.row, ignoresTouches && styles.untouchable]} collapsable={false}>
         {leading}
         <TextInput
           ref={inputRef}
@@ -52,7 +56,12 @@ export function TextField({
           selectionHandleColor={colors.accent}
           placeholderTextColor={colors.textSecondary}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={[styles.input, { color: colors.textPrimary }, inputStyle]}
+          style={[
+            styles.input,
+            { color: colors.textPrimary },
+            isCentered && styles.centered,
+            inputStyle,
+          ]}
           {...inputProps}
         />
       </View>
@@ -68,7 +77,9 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + SPACING.xxs },
+  untouchable: { pointerEvents: 'none' },
+  centered: { textAlign: 'center' },
   input: {
     ...TEXT_STYLES.input,
     flex: 1,

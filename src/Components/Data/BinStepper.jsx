@@ -3,6 +3,7 @@ import { ChipRow } from '@/Components/Controls/ChipRow';
 import { useChooseInput } from '@/Components/Data/useChooseInput';
 import { useSolution } from '@/hooks/useToolContext';
 import { MAX_BIN_COUNT, MIN_BIN_COUNT } from '@/math/statistics/histogram';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/typography';
 import { AUTO_BIN_COUNT } from '@/tools/data/parseDataInputs';
 
 /** Reads the current solution, not the chart's deferred one, so that quick presses all count. */
@@ -26,6 +27,7 @@ export function BinStepper() {
         icon={isAuto ? undefined : 'refresh-ccw'}
         label={label}
         aria-label={isAuto ? label : `${label}. Reset to auto`}
+        maxFontScale={MAX_CHROME_FONT_SCALE}
         tone={isAuto ? 'selected' : 'tinted'}
         onPress={() => chooseBinCount(AUTO_BIN_COUNT)}
       />

@@ -1,7 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-
 import { Field } from '@/Components/Fields/Field';
 import { FieldRow } from '@/Components/Fields/FieldRow';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useToolState } from '@/hooks/useToolContext';
 import { MAX_TITLE_LENGTH } from '@/services/storage/recordSchemas';
 
@@ -29,7 +28,7 @@ export function NameField() {
 }
 
 export function ReferenceAndUnitFields() {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const referenceField = {
     name: 'referenceValue',
     label: 'Reference',

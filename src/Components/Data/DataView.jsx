@@ -5,8 +5,9 @@ import { HistogramCard } from '@/Components/Data/HistogramCard';
 import { ReadingSummary } from '@/Components/Data/ReadingSummary';
 import { ReportCard } from '@/Components/Data/ReportCard';
 import { useReadingChoiceReset } from '@/Components/Data/useReadingChoiceReset';
-import { ValuesField, selectIsTextLong } from '@/Components/Data/ValuesField';
+import { ValuesField } from '@/Components/Data/ValuesField';
 import { FieldMessage } from '@/Components/Fields/FieldMessage';
+import { useIsListLong } from '@/Components/Fields/ListField';
 import { DetailsCard } from '@/Components/Tool/DetailsCard';
 import { ResultCard } from '@/Components/Tool/ResultCard';
 import { SolutionSection } from '@/Components/Tool/SolutionSection';
@@ -30,7 +31,7 @@ function DataSolution({ solution }) {
 }
 
 export function DataView() {
-  const isTextLong = useToolState(selectIsTextLong);
+  const isTextLong = useIsListLong('valuesText');
   const isAsking = useToolState(({ outcome }) => outcome.feedback?.errorCode === 'ambiguousComma');
   useReadingChoiceReset();
 

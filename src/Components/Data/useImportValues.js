@@ -23,9 +23,9 @@ function findRefusal(valuesText, previousText) {
     : undefined;
 }
 
-/** Returns the functions that replace the values with a text, the clipboard or a file. */
+/** Returns the functions that replace the values with a text or a file. */
 export function useImportValues() {
-  const { clipboard, pickTextFile } = useServices();
+  const { pickTextFile } = useServices();
   const { toolStore, editorStore } = useToolContext();
 
   function replaceValues(valuesText, defaultName = '') {
@@ -47,12 +47,6 @@ export function useImportValues() {
     }
   }
 
-  async function importClipboard() {
-    const text = await clipboard.getText();
-    if (text.trim() === '') showToast('info', 'Nothing to paste. Copy your values first.');
-    else replaceValues(text);
-  }
-
   async function importFile() {
     const file = await pickTextFile();
     if (!file) return;
@@ -67,8 +61,6 @@ export function useImportValues() {
 
   return {
     replaceValues,
-    pasteValues: () =>
-      importClipboard().catch(() => showToast('error', "Couldn't paste; try again")),
     openFile: () =>
       importFile().catch(() =>
         showToast('error', "Couldn't read that file. Save it as CSV (UTF-8) and try again."),

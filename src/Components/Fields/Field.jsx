@@ -1,6 +1,7 @@
 import { AppText } from '@/Components/Controls/AppText';
 import { TextField } from '@/Components/Controls/TextField';
 import { useFieldEditing } from '@/Components/Fields/useFieldEditing';
+import { useFittedFontSize } from '@/Components/Fields/useFittedFontSize';
 import { Formula } from '@/Components/Formula/Formula';
 import { useFieldError } from '@/hooks/useToolContext';
 import { MAX_CHROME_FONT_SCALE } from '@/theme/typography';
@@ -46,9 +47,11 @@ export function Field({
   variable = 'x',
   slice,
   onPasteText,
+  inputStyle,
   ...textFieldProps
 }) {
   const editingProps = useFieldEditing({ name, keypad, variable, slice, onPasteText });
+  const { fontSize, onLayout } = useFittedFontSize(editingProps.value);
   const error = useFieldError(name);
 
   return (
@@ -61,6 +64,8 @@ export function Field({
       autoComplete="off"
       autoCorrect={false}
       spellCheck={false}
+      inputStyle={[{ fontSize }, inputStyle]}
+      onLayout={onLayout}
       {...editingProps}
       {...textFieldProps}
     />

@@ -1,16 +1,25 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Field } from '@/Components/Fields/Field';
 import { FieldMessage } from '@/Components/Fields/FieldMessage';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { useFontScale } from '@/hooks/useFontScale';
 import { SIZES, SPACING } from '@/theme/dimensions';
+
+/** A narrower field gives some of its padding to its text. */
+const MIN_PADDED_WIDTH = 105;
 
 /**
  * Fields of equal width, with their messages underneath. `fields` holds the props of each Field.
  * `leading` and `trailing` join the row. With large text, the row wraps.
  */
 export function FieldRow({ fields, leading, trailing }) {
-  const { fontScale } = useWindowDimensions();
-  const fieldStyle = { flexGrow: 1, flexBasis: SIZES.minFieldWidth * fontScale };
+  const fontScale = useFontScale();
+  const isCompact = useContentWidth() / fields.length < MIN_PADDED_WIDTH;
+  const fieldStyle = [
+    { flexGrow: 1, flexBasis: SIZES.minFieldWidth * fontScale },
+    isCompact && styles.compactField,
+  ];
 
   return (
     <View style={styles.container}>
@@ -31,4 +40,5 @@ export function FieldRow({ fields, leading, trailing }) {
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  compactField: { paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
 });

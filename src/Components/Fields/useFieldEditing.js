@@ -1,4 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { readSlice, writeSlice } from '@/Components/Fields/textSlice';
 import { applyTextEdit } from '@/Components/Keypad/applyTextEdit';
@@ -6,6 +7,9 @@ import { useEditorState, useToolContext, useToolInput } from '@/hooks/useToolCon
 import { getInputAtPath } from '@/tools/shared/inputPaths';
 
 const END_OF_TEXT = { start: Infinity, end: Infinity };
+// A native input reports its selection asynchronously, so the report of a focus or of an earlier key
+// press can arrive after a later key press. A browser reports at once.
+const SELECTION_LATENCY_MS = Platform.OS === 'web' ? 0 : 200;
 
 /** Connects input `name` to the keypad, and returns the props for its TextField. */
 export function useFieldEditing({ name, keypad, variable, slice, onPasteText }) {
@@ -22,6 +26,7 @@ export function useFieldEditing({ name, keypad, variable, slice, onPasteText }) 
   const selectionRef = useRef(END_OF_TEXT);
   // The selection is controlled only from a key press until the user next moves the caret.
   const [forcedSelection, setForcedSelection] = useState();
+  const forcedAtRef = useRef(0);
 
   // Text that arrives from elsewhere, such as an example, makes the known selection obsolete.
   const typedTextRef = useRef(text);
@@ -29,29 +34,34 @@ export function useFieldEditing({ name, keypad, variable, slice, onPasteText }) 
     if (text !== typedTextRef.current) selectionRef.current = END_OF_TEXT;
   }, [text]);
 
-  // Registering the field again would stop editing, so its handle reads the slice from a ref.
-  const sliceRef = useRef(slice);
+  // Registering the field again would stop editing, so its handle reads the options from a ref.
+  const optionsRef = useRef(null);
   useEffect(() => {
-    sliceRef.current = slice;
-  }, [slice]);
+    optionsRef.current = { slice, field: { name, keypad, variable } };
+  }, [slice, name, keypad, variable]);
 
   useEffect(() => {
     const getFullText = () => getInputAtPath(toolStore.getState().inputs, name) ?? '';
-    const getText = () => readSlice(getFullText(), sliceRef.current);
+    const getText = () => readSlice(getFullText(), optionsRef.current.slice);
     function selectRange(start, end) {
       selectionRef.current = { start, end };
+      forcedAtRef.current = performance.now();
       setForcedSelection(selectionRef.current);
     }
 
     return editorStore.getState().registerField(name, {
       containerRef,
       blurInput: () => inputRef.current?.blur(),
-      focusInput: () => inputRef.current?.focus(),
+      focusInput() {
+        // The focus event can arrive after the next key press, which must reach this field.
+        editorStore.getState().startEditing(optionsRef.current.field);
+        inputRef.current?.focus();
+      },
       selectAllText: () => selectRange(0, getText().length),
       applyEdit(edit) {
         const edited = applyTextEdit(getText(), selectionRef.current, edit);
         typedTextRef.current = edited.text;
-        setFullText(writeSlice(getFullText(), sliceRef.current, edited.text));
+        setFullText(writeSlice(getFullText(), optionsRef.current.slice, edited.text));
         selectRange(edited.caret, edited.caret);
         inputRef.current.focus();
       },
@@ -78,6 +88,7 @@ export function useFieldEditing({ name, keypad, variable, slice, onPasteText }) 
       if (!isHandled) setFullText(nextFullText);
     },
     onSelectionChange({ nativeEvent }) {
+      if (forcedSelection && performance.now() - forcedAtRef.current < SELECTION_LATENCY_MS) return;
       selectionRef.current = nativeEvent.selection;
       setForcedSelection(undefined);
     },

@@ -1,11 +1,12 @@
 import { memo, useMemo } from 'react';
-import { ScrollView, View, useWindowDimensions } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
 import { useColors } from '@/hooks/useColors';
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { useFontScale } from '@/hooks/useFontScale';
 import { CARD_INSET } from '@/theme/dimensions';
-import { FONT_FAMILIES, FORMULA_SIZES, MAX_FONT_SCALE } from '@/theme/typography';
+import { FONT_FAMILIES, FORMULA_SIZES } from '@/theme/typography';
 import { formatSpeech } from '@/typesetting/formatSpeech';
 import { layoutFormula } from '@/typesetting/layout/layoutFormula';
 
@@ -21,11 +22,11 @@ export const Formula = memo(function Formula({
   minSize = size,
   color = 'textPrimary',
   inset = CARD_INSET,
-  maxFontScale = MAX_FONT_SCALE,
+  maxFontScale,
   isDecorative = false,
 }) {
   const colors = useColors();
-  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const fontScale = useFontScale(maxFontScale);
   const maxWidth = useContentWidth() - inset;
   const fontSize = FORMULA_SIZES[size] * fontScale;
   const minFontSize = FORMULA_SIZES[minSize] * fontScale;
@@ -70,6 +71,7 @@ export const Formula = memo(function Formula({
     <ScrollView
       horizontal
       persistentScrollbar
+      keyboardShouldPersistTaps="always"
       tabIndex={0}
       style={{ width: maxWidth, flexGrow: 0 }}
     >

@@ -10,7 +10,7 @@ import { createGraphPlot, fitGraphViewport } from '@/tools/graph/createGraphPlot
 
 const EMPTY_VIEWPORT = { xMin: -10, xMax: 10, yMin: -1, yMax: 1 };
 
-function SolutionPlot({ solution, height, hasZoomControls, fitCount }) {
+function SolutionPlot({ solution, isStale, height, hasZoomControls, fitCount }) {
   const { result } = solution;
   const { width: innerWidth, height: innerHeight } = usePlotSize(height);
   const plotProps = useMemo(() => createGraphPlot(solution), [solution]);
@@ -18,7 +18,7 @@ function SolutionPlot({ solution, height, hasZoomControls, fitCount }) {
     () => fitGraphViewport(result, { width: innerWidth, height: innerHeight }),
     [result, innerWidth, innerHeight],
   );
-  useAnnouncement(plotProps.description);
+  useAnnouncement(isStale ? null : plotProps.description);
 
   return (
     <Plot
@@ -44,6 +44,7 @@ export const GraphPlot = memo(function GraphPlot({ controlsRef, fitCount }) {
         {solution ? (
           <SolutionPlot
             solution={solution}
+            isStale={isStale}
             height={height}
             hasZoomControls={!isCompact}
             fitCount={fitCount}

@@ -1,5 +1,6 @@
-import { createContext, useEffect, useMemo, useState } from 'react';
+import { createContext, useMemo, useState } from 'react';
 
+import { useInputsLoadedEffect } from '@/hooks/useInputsLoadedEffect';
 import { useToolContext, useToolState } from '@/hooks/useToolContext';
 import { FUNCTION_COLORS, FUNCTION_TYPES } from '@/tools/graph/functionTypes';
 import { completeFunction } from '@/tools/graph/graphInputSchema';
@@ -42,7 +43,10 @@ export function useFunctionList() {
 
     return {
       selectFunction,
-      requestFit,
+      resetView() {
+        setRequestedIndex(0);
+        requestFit();
+      },
       addFunction() {
         const functions = getFunctions();
         const color = FUNCTION_COLORS.find((name) =>
@@ -73,16 +77,7 @@ export function useFunctionList() {
     };
   }, [toolStore, editorStore]);
 
-  useEffect(
-    () =>
-      toolStore.subscribe(({ inputs, hasEdits }, previousState) => {
-        const isNewProblem = inputs !== previousState.inputs && !hasEdits;
-        if (!isNewProblem) return;
-        setRequestedIndex(0);
-        actions.requestFit();
-      }),
-    [toolStore, actions],
-  );
+  useInputsLoadedEffect(actions.resetView);
 
   return { selectedIndex: Math.min(requestedIndex, functionCount - 1), fitCount, actions };
 }

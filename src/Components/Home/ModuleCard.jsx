@@ -1,9 +1,10 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/Components/Controls/AppText';
 import { RaisedPressable } from '@/Components/Controls/RaisedPressable';
 import { ModuleArt } from '@/Components/Home/ModuleArt';
 import { useColors } from '@/hooks/useColors';
+import { useFontScale } from '@/hooks/useFontScale';
 import { BORDER_WIDTHS, PRESS_DEPTHS, RADII, SPACING } from '@/theme/dimensions';
 
 const BANNER_RADIUS = RADII.moduleCard - BORDER_WIDTHS.outline;
@@ -11,7 +12,7 @@ const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
 export function ModuleCard({ module, onPress }) {
   const colors = useColors();
-  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const hasTwoColumns = useFontScale() <= MAX_TWO_COLUMN_FONT_SCALE;
 
   return (
     <RaisedPressable

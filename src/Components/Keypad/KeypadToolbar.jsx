@@ -3,6 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/Components/Controls/Chip';
 import { useEditorState, useToolContext } from '@/hooks/useToolContext';
 import { SPACING } from '@/theme/dimensions';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/typography';
+
+function ToolbarChip(chipProps) {
+  return <Chip maxFontScale={MAX_CHROME_FONT_SCALE} {...chipProps} />;
+}
 
 /** The row above the expression keys and above the system keyboard. */
 export function KeypadToolbar({ nextLabel }) {
@@ -13,11 +18,11 @@ export function KeypadToolbar({ nextLabel }) {
 
   return (
     <View style={styles.toolbar}>
-      {!showsFieldKeypad && <Chip label="123" onPress={() => setLayout(fieldKeypad)} />}
-      {layout !== 'system' && <Chip label="ABC" onPress={() => setLayout('system')} />}
+      {!showsFieldKeypad && <ToolbarChip label="123" onPress={() => setLayout(fieldKeypad)} />}
+      {layout !== 'system' && <ToolbarChip label="ABC" onPress={() => setLayout('system')} />}
       <View style={styles.spacer} />
-      <Chip icon="chevron-down" aria-label="Hide keypad" onPress={stopEditing} />
-      <Chip label={nextLabel} tone="selected" onPress={focusNextField} />
+      <ToolbarChip icon="chevron-down" aria-label="Hide keypad" onPress={stopEditing} />
+      <ToolbarChip label={nextLabel} tone="selected" onPress={focusNextField} />
     </View>
   );
 }

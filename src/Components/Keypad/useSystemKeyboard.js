@@ -1,4 +1,5 @@
 import { useEffect, useRef } from 'react';
+import { Keyboard, Platform } from 'react-native';
 
 import { useToolContext } from '@/hooks/useToolContext';
 
@@ -14,9 +15,19 @@ export function useSystemKeyboard(isRequested) {
   useEffect(() => {
     if (wasRequestedRef.current === isRequested) return undefined;
     wasRequestedRef.current = isRequested;
-    const { getActiveHandle } = editorStore.getState();
+    const { activeField, getActiveHandle } = editorStore.getState();
+    // A field without a keypad has already opened the keyboard by gaining focus.
+    if (activeField?.keypad === 'system') return undefined;
     getActiveHandle()?.blurInput();
     const timer = setTimeout(() => getActiveHandle()?.focusInput(), REFOCUS_DELAY_MS);
     return () => clearTimeout(timer);
+  }, [editorStore, isRequested]);
+
+  // Android's back button closes the keyboard with no blur event and no back press.
+  useEffect(() => {
+    if (!isRequested || Platform.OS !== 'android') return undefined;
+    const { stopEditing } = editorStore.getState();
+    const subscription = Keyboard.addListener('keyboardDidHide', stopEditing);
+    return () => subscription.remove();
   }, [editorStore, isRequested]);
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MatrixCell } from '@/Components/Matrix/MatrixCell';
+import { Field } from '@/Components/Fields/Field';
+import { usePasteMatrix } from '@/Components/Matrix/usePasteMatrix';
 import { useColors } from '@/hooks/useColors';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { BORDER_WIDTHS, SIZES, SPACING } from '@/theme/dimensions';
@@ -18,12 +19,22 @@ function getGridMetrics(contentWidth, columnCount, isAugmented) {
 /** The cells between tall brackets. A column past the square block is b, behind a bar. */
 export function MatrixGrid({ fieldRows }) {
   const colors = useColors();
+  const pasteMatrix = usePasteMatrix();
   const matrixSize = fieldRows.length;
   const columnCount = fieldRows[0].length;
   const isAugmented = columnCount > matrixSize;
   const { gap, padding, cellWidth } = getGridMetrics(useContentWidth(), columnCount, isAugmented);
   const bracketStyle = [styles.bracket, { width: padding, borderColor: colors.textPrimary }];
-  const renderCell = (field) => <MatrixCell key={field.name} width={cellWidth} {...field} />;
+  const renderCell = ({ name, label }) => (
+    <Field
+      key={name}
+      isCentered
+      name={name}
+      label={label}
+      onPasteText={pasteMatrix}
+      style={[styles.cell, { width: cellWidth }]}
+    />
+  );
 
   return (
     <View style={[styles.grid, { gap, paddingHorizontal: padding }]}>
@@ -50,6 +61,7 @@ export function MatrixGrid({ fieldRows }) {
 const styles = StyleSheet.create({
   grid: { paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', justifyContent: 'space-between' },
+  cell: { justifyContent: 'center', paddingHorizontal: SPACING.xxs },
   bracket: { position: 'absolute', top: 0, bottom: 0, borderWidth: BORDER_WIDTHS.outline },
   openingBracket: { left: 0, borderRightWidth: 0 },
   closingBracket: { right: 0, borderLeftWidth: 0 },

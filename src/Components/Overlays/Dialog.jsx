@@ -31,8 +31,16 @@ export function Dialog({ title, message, actions, onClose, onShow, children }) {
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop, paddingTop: insets.top }]}
       >
-        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
-          <Card title={title} onAccessibilityEscape={onClose} style={styles.card}>
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
+        >
+          <Card
+            title={title}
+            collapsable={false}
+            onAccessibilityEscape={onClose}
+            style={styles.card}
+          >
             {message && <AppText color="textSecondary">{message}</AppText>}
             {children}
             <View style={styles.actions}>

@@ -5,9 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/Components/Controls/AppText';
 import { IconButton } from '@/Components/Controls/IconButton';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useColors } from '@/hooks/useColors';
 import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/theme/dimensions';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/typography';
 
 // The content scrolls only at the highest snap point, so there is just one.
 const SNAP_POINTS = ['80%'];
@@ -47,6 +49,7 @@ export function Sheet({ title, onClose, children }) {
   const sheetRef = useRef(null);
   const closeSheet = useCallback(() => sheetRef.current.close(), []);
   useBackButton(closeSheet);
+  useAnnouncement(title);
 
   return (
     <BottomSheet
@@ -67,19 +70,26 @@ export function Sheet({ title, onClose, children }) {
       handleComponent={Handle}
       onClose={onClose}
     >
-      <View style={[styles.column, styles.header]}>
-        <AppText role="heading" variant="title" style={styles.title}>
-          {title}
-        </AppText>
-        <IconButton icon="x" label="Close" onPress={closeSheet} />
-      </View>
-      <BottomSheetScrollView tabIndex={0}>
-        <View
-          style={[styles.column, styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
-        >
-          {children}
+      <View onAccessibilityEscape={closeSheet} collapsable={false} style={styles.body}>
+        <View style={[styles.column, styles.header]}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <IconButton icon="x" label="Close" onPress={closeSheet} />
         </View>
-      </BottomSheetScrollView>
+        <BottomSheetScrollView tabIndex={0}>
+          <View
+            style={[styles.column, styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
+          >
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </View>
     </BottomSheet>
   );
 }
@@ -88,6 +98,7 @@ const styles = StyleSheet.create({
   background: { borderTopLeftRadius: RADII.moduleCard, borderTopRightRadius: RADII.moduleCard },
   handleArea: { alignItems: 'center', paddingVertical: SPACING.md },
   handle: { width: SIZES.touchTarget, height: SPACING.xs, borderRadius: RADII.pill },
+  body: { flex: 1 },
   column: {
     alignSelf: 'center',
     width: '100%',

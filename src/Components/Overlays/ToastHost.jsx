@@ -1,14 +1,17 @@
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { useStore } from 'zustand';
 
 import { AppText } from '@/Components/Controls/AppText';
 import { Chip } from '@/Components/Controls/Chip';
 import { Icon } from '@/Components/Controls/Icon';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useStores } from '@/hooks/useAppContext';
 import { useColors } from '@/hooks/useColors';
 import { useContentWidth } from '@/hooks/useContentWidth';
-import { RADII, SIZES, SPACING } from '@/theme/dimensions';
+import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/theme/dimensions';
 
 const APPEARANCES = {
   success: { icon: 'check-circle', background: 'textPrimary' },
@@ -16,7 +19,8 @@ const APPEARANCES = {
   error: { icon: 'alert-circle', background: 'errorText' },
 };
 
-const ACTION_BAR_CLEARANCE = SIZES.controlHeight + 3 * SPACING.md;
+const SLIDE_ANIMATION = { type: 'timing', duration: DURATIONS_MS.short };
+const NO_ANIMATION = { type: 'timing', duration: 0 };
 
 function ToastBody({ type, message, action, isVisible }) {
   const colors = useColors();
@@ -38,7 +42,15 @@ function ToastBody({ type, message, action, isVisible }) {
       <AppText variant="captionBold" color="screenBackground" style={styles.message}>
         {message}
       </AppText>
-      {action && <Chip label={action.label} disabled={!isVisible} onPress={handleActionPress} />}
+      {action && (
+        <Chip
+          label={action.label}
+          disabled={!isVisible}
+          // The toast's swipe would otherwise take over any press that moves by 2 pt.
+          cancelable={false}
+          onPress={handleActionPress}
+        />
+      )}
     </View>
   );
 }
@@ -51,19 +63,36 @@ function renderToast({ type, text1, props, isVisible }) {
 
 const TOAST_CONFIG = { success: renderToast, info: renderToast, error: renderToast };
 
-/** Draws the toasts of `showToast` just above a tool's Share and Save buttons. */
+/** Draws the toasts of `showToast` at the bottom, above a tool's keypad or buttons. */
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const footerTop = useStore(useStores().layoutStore, (state) => state.footerTop);
+  const hasFooter = footerTop !== null;
+
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + ACTION_BAR_CLEARANCE}
-    />
+    <View style={[styles.area, hasFooter ? { height: footerTop } : { bottom: insets.bottom }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={SPACING.md}
+        // A footer has already moved above the keyboard.
+        avoidKeyboard={!hasFooter}
+        animationConfig={isMotionReduced ? NO_ANIMATION : SLIDE_ANIMATION}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  area: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   toast: {
     minHeight: SIZES.controlHeight,
     flexDirection: 'row',

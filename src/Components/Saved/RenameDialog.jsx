@@ -8,6 +8,7 @@ import { MAX_TITLE_LENGTH } from '@/services/storage/recordSchemas';
 export function RenameDialog({ initialTitle, onRename, onClose }) {
   const inputRef = useRef(null);
   const [text, setText] = useState(initialTitle);
+  const [hasFocused, setHasFocused] = useState(false);
   const title = text.trim();
   const isValid = title.length > 0 && title.length <= MAX_TITLE_LENGTH;
 
@@ -29,13 +30,15 @@ export function RenameDialog({ initialTitle, onRename, onClose }) {
     >
       <TextField
         isActive
-        selectTextOnFocus
+        // While this is set, Android selects again at the next layout, which follows a key press.
+        selectTextOnFocus={!hasFocused}
         inputRef={inputRef}
         aria-label="Name"
         enterKeyHint="done"
         isInvalid={!isValid}
         value={text}
         onChangeText={setText}
+        onFocus={() => setHasFocused(true)}
         onSubmitEditing={submitTitle}
       />
       {!isValid && <ErrorMessage message={`A name has 1 to ${MAX_TITLE_LENGTH} characters`} />}

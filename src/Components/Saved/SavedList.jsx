@@ -3,8 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MODULE_CATALOG } from '@/catalog';
-import { Chip } from '@/Components/Controls/Chip';
-import { ChipRow } from '@/Components/Controls/ChipRow';
+import { ChipGroup } from '@/Components/Controls/ChipGroup';
 import { Icon } from '@/Components/Controls/Icon';
 import { StatusView } from '@/Components/Controls/StatusView';
 import { TextField } from '@/Components/Controls/TextField';
@@ -12,7 +11,10 @@ import { filterCalculations } from '@/Components/Saved/filterCalculations';
 import { SavedRow } from '@/Components/Saved/SavedRow';
 import { SPACING } from '@/theme/dimensions';
 
-const MODULE_OPTIONS = [{ id: null, title: 'All' }, ...MODULE_CATALOG];
+const MODULE_OPTIONS = [
+  { value: null, label: 'All' },
+  ...MODULE_CATALOG.map(({ id, title }) => ({ value: id, label: title })),
+];
 const EMPTY_FILTER = { moduleId: null, query: '' };
 
 function SavedFilter({ filter, onChange }) {
@@ -35,16 +37,13 @@ function SavedFilter({ filter, onChange }) {
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
       />
-      <ChipRow isScrollable label="Module">
-        {MODULE_OPTIONS.map(({ id, title }) => (
-          <Chip
-            key={title}
-            label={title}
-            isSelected={id === filter.moduleId}
-            onPress={() => onChange({ ...filter, moduleId: id })}
-          />
-        ))}
-      </ChipRow>
+      <ChipGroup
+        isScrollable
+        label="Module"
+        options={MODULE_OPTIONS}
+        value={filter.moduleId}
+        onChange={(moduleId) => onChange({ ...filter, moduleId })}
+      />
     </View>
   );
 }

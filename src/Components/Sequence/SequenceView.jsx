@@ -1,16 +1,13 @@
-import { Chip } from '@/Components/Controls/Chip';
-import { ChipRow } from '@/Components/Controls/ChipRow';
+import { ChipGroup } from '@/Components/Controls/ChipGroup';
 import { FieldRow } from '@/Components/Fields/FieldRow';
 import { InputTabs } from '@/Components/Fields/InputTabs';
 import { TermsCard } from '@/Components/Sequence/TermsCard';
+import { TermsField } from '@/Components/Sequence/TermsField';
 import { ResultCard } from '@/Components/Tool/ResultCard';
 import { SolutionSection } from '@/Components/Tool/SolutionSection';
 import { StepsCard } from '@/Components/Tool/StepsCard';
 import { ToolFrame } from '@/Components/Tool/ToolFrame';
 import { useToolInput } from '@/hooks/useToolContext';
-import { SPACING } from '@/theme/dimensions';
-
-const LIST_INPUT_STYLE = { height: 96, paddingVertical: SPACING.md, textAlignVertical: 'top' };
 
 const MODES = [
   { value: 'arithmetic', label: 'Arithmetic' },
@@ -49,18 +46,7 @@ const FORMS = {
   },
   list: {
     prompt: 'Type or paste the terms, with commas between them.',
-    fieldRows: [
-      [
-        {
-          name: 'termsText',
-          label: 'Terms',
-          keypad: 'list',
-          placeholder: 'Terms, such as 2, 3, 5, 7',
-          multiline: true,
-          inputStyle: LIST_INPUT_STYLE,
-        },
-      ],
-    ],
+    fieldRows: [],
   },
   formula: {
     prompt: 'Type a formula for term k, then the first and last value of k.',
@@ -86,23 +72,21 @@ const FORMS = {
 export function SequenceView() {
   const [mode] = useToolInput('mode');
   const [customForm, setCustomForm] = useToolInput('customForm');
-  const { prompt, fieldRows } = FORMS[mode === 'custom' ? customForm : mode];
+  const formName = mode === 'custom' ? customForm : mode;
+  const { prompt, fieldRows } = FORMS[formName];
 
   return (
     <ToolFrame fieldNames={fieldRows.flat().map(({ name }) => name)}>
       <InputTabs name="mode" label="Sequence type" options={MODES} />
       {mode === 'custom' && (
-        <ChipRow label="Custom sequence form">
-          {CUSTOM_FORMS.map(({ value, label }) => (
-            <Chip
-              key={value}
-              label={label}
-              isSelected={value === customForm}
-              onPress={() => setCustomForm(value)}
-            />
-          ))}
-        </ChipRow>
+        <ChipGroup
+          label="Custom sequence form"
+          options={CUSTOM_FORMS}
+          value={customForm}
+          onChange={setCustomForm}
+        />
       )}
+      {formName === 'list' && <TermsField />}
       {fieldRows.map((fields) => (
         <FieldRow key={fields[0].name} fields={fields} />
       ))}

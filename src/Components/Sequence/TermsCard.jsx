@@ -1,11 +1,12 @@
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/Components/Controls/Card';
 import { Formula } from '@/Components/Formula/Formula';
 import { useColors } from '@/hooks/useColors';
 import { useContentWidth } from '@/hooks/useContentWidth';
+import { useFontScale } from '@/hooks/useFontScale';
 import { BORDER_WIDTHS, CARD_INSET, SPACING } from '@/theme/dimensions';
-import { FORMULA_SIZES, MAX_FONT_SCALE } from '@/theme/typography';
+import { FORMULA_SIZES } from '@/theme/typography';
 import { formatSpeech } from '@/typesetting/formatSpeech';
 import { layoutFormula } from '@/typesetting/layout/layoutFormula';
 
@@ -17,7 +18,7 @@ const BAR_GAP = SPACING.xs;
 
 /** True if the label of every bar is no wider than its column. */
 function useHasRoomForLabels(bars) {
-  const fontSize = FORMULA_SIZES.chip * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontSize = FORMULA_SIZES.chip * useFontScale();
   const columnWidth = (useContentWidth() - CARD_INSET + BAR_GAP) / bars.length - BAR_GAP;
   return bars.every(({ latex }) => layoutFormula(latex, { fontSize }).width <= columnWidth);
 }

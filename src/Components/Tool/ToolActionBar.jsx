@@ -4,10 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SaveButton } from '@/Components/Tool/SaveButton';
 import { ShareButton } from '@/Components/Tool/ShareButton';
 import { useColors } from '@/hooks/useColors';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useToolContext, useToolState } from '@/hooks/useToolContext';
 import { BORDER_WIDTHS, SPACING } from '@/theme/dimensions';
+import { MAX_CHROME_FONT_SCALE } from '@/theme/typography';
 import { formatShareText } from '@/tools/shared/formatShareText';
 import { getTool } from '@/tools/toolRegistry';
+
+// Not a percentage: Yoga resolves a percentage minWidth without subtracting the bar's padding.
+const MIN_BUTTON_WIDTH = 104;
 
 export function ToolActionBar() {
   const colors = useColors();
@@ -18,7 +23,13 @@ export function ToolActionBar() {
     ({ outcome, inputs, evaluatedInputs }) =>
       outcome.status !== 'solved' && inputs === evaluatedInputs,
   );
-  const buttonProps = { disabled: isDisabled, style: styles.button };
+  const isCrowded = useFontScale() > 1 && formatCsv !== undefined;
+  const buttonProps = {
+    disabled: isDisabled,
+    maxFontScale: MAX_CHROME_FONT_SCALE,
+    style: isCrowded ? styles.crowdedButton : styles.button,
+    ...(isCrowded && { icon: undefined }),
+  };
 
   return (
     <View
@@ -36,7 +47,8 @@ export function ToolActionBar() {
           label="CSV"
           aria-label="Share as CSV"
           formatBody={formatCsv}
-          disabled={isDisabled}
+          {...buttonProps}
+          style={undefined}
         />
       )}
       <SaveButton {...buttonProps} />
@@ -47,11 +59,11 @@ export function ToolActionBar() {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
     borderTopWidth: BORDER_WIDTHS.outline,
   },
-  button: { flexGrow: 1, minWidth: '35%' },
+  button: { flexGrow: 1, minWidth: MIN_BUTTON_WIDTH },
+  crowdedButton: { flexGrow: 1 },
 });

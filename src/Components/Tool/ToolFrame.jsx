@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '@/Components/Controls/Screen';
@@ -8,9 +7,8 @@ import { Keypad } from '@/Components/Keypad/Keypad';
 import { ExamplesSheet } from '@/Components/Tool/ExamplesSheet';
 import { ToolActionBar } from '@/Components/Tool/ToolActionBar';
 import { ToolHeader } from '@/Components/Tool/ToolHeader';
-import { useActiveFieldScroll } from '@/hooks/useActiveFieldScroll';
+import { ToolScrollView } from '@/Components/Tool/ToolScrollView';
 import { useEditorState, useToolContext } from '@/hooks/useToolContext';
-import { SPACING } from '@/theme/dimensions';
 
 function ToolFooter() {
   const layout = useEditorState((state) => state.layout);
@@ -25,7 +23,6 @@ function ToolFooter() {
 export function ToolFrame({ fieldNames, sheet, scrollResetKey, children }) {
   const insets = useSafeAreaInsets();
   const { editorStore } = useToolContext();
-  const { scrollViewProps, contentRef } = useActiveFieldScroll();
   const [showsExamples, setShowsExamples] = useState(false);
   const hasSheet = showsExamples || Boolean(sheet);
 
@@ -33,9 +30,6 @@ export function ToolFrame({ fieldNames, sheet, scrollResetKey, children }) {
   useEffect(() => {
     if (hasSheet) editorStore.getState().stopEditing();
   }, [editorStore, hasSheet]);
-  useEffect(() => {
-    scrollViewProps.ref.current?.scrollTo({ y: 0 });
-  }, [scrollViewProps.ref, scrollResetKey]);
 
   return (
     <>
@@ -44,15 +38,13 @@ export function ToolFrame({ fieldNames, sheet, scrollResetKey, children }) {
         // The footer already pads for the home indicator, which the keyboard covers.
         keyboardVerticalOffset={-insets.bottom}
         aria-hidden={hasSheet}
+        // Otherwise aria-hidden decides whether this is a native view, and reparents the screen.
+        collapsable={false}
         style={styles.frame}
       >
         <Screen>
           <ToolHeader onExamplesPress={() => setShowsExamples(true)} />
-          <ScrollView keyboardShouldPersistTaps="always" {...scrollViewProps}>
-            <View ref={contentRef} collapsable={false} style={styles.content}>
-              {children}
-            </View>
-          </ScrollView>
+          <ToolScrollView resetKey={scrollResetKey}>{children}</ToolScrollView>
           <ToolFooter />
         </Screen>
       </KeyboardAvoidingView>
@@ -63,5 +55,4 @@ export function ToolFrame({ fieldNames, sheet, scrollResetKey, children }) {
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },
-  content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
 });

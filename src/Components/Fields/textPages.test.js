@@ -1,4 +1,4 @@
-import { findNextPage, findPreviousPage } from '@/Components/Data/textPages';
+import { findNextPage, findPreviousPage } from '@/Components/Fields/textPages';
 import { readSlice, writeSlice } from '@/Components/Fields/textSlice';
 
 const NUMBERS = Array.from({ length: 2000 }, (_, index) => index + 1);

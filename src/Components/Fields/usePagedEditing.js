@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { findNextPage, findPreviousPage } from '@/Components/Data/textPages';
+import { findNextPage, findPreviousPage } from '@/Components/Fields/textPages';
 import { useEditorState, useToolContext, useToolState } from '@/hooks/useToolContext';
 
 /** Edits the long text of `field` one `page` at a time. `page` is null outside such an edit. */
