@@ -1,16 +1,11 @@
 import { orderTerms } from '../../math/expression/orderTerms.js';
 import { formatExponentForm, formatLatex } from '../../typesetting/latex/formatLatex.js';
-import { joinEqualities } from '../../typesetting/latex/latexHelpers.js';
+import { bracketOperand, joinEqualities } from '../../typesetting/latex/latexHelpers.js';
 
 // Typesetting time grows with the length of the formulas. Once the steps hold this much LaTeX, or
 // for a result this long, a part is stated in one step.
 const MAX_DETAILED_LATEX_LENGTH = 6000;
 const MAX_DETAILED_KEY_LENGTH = 800;
-
-/** Brackets a sum or a negative term, so that it can follow an operator. */
-export function bracketOperand(node, latex) {
-  return node.type === 'sum' || latex.startsWith('-') ? `(${latex})` : latex;
-}
 
 /** Collects the steps of a derivation, and writes its formulas in the problem's number format. */
 export function createStepWriter(format) {
@@ -25,7 +20,7 @@ export function createStepWriter(format) {
   /** Writes a product without multiplying it, as in `cos 3x · 3`. */
   function formatProduct(first, ...otherFactors) {
     const firstLatex = first.type === 'sum' ? `(${formatNode(first)})` : formatNode(first);
-    const otherLatex = otherFactors.map((factor) => bracketOperand(factor, formatNode(factor)));
+    const otherLatex = otherFactors.map((factor) => bracketOperand(formatNode(factor)));
     return [firstLatex, ...otherLatex].join(' \\cdot ');
   }
 

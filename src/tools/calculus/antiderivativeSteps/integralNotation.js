@@ -1,7 +1,10 @@
 import { ONE, areEqual } from '../../../math/expression/nodes.js';
 import { splitConstantFactor } from '../../../math/expression/productParts.js';
-import { formatSymbolName, joinEqualities } from '../../../typesetting/latex/latexHelpers.js';
-import { bracketOperand } from '../createStepWriter.js';
+import {
+  bracketOperand,
+  formatSymbolName,
+  joinEqualities,
+} from '../../../typesetting/latex/latexHelpers.js';
 
 export function formatDifferential(variable) {
   return `d${formatSymbolName(variable.name)}`;
@@ -17,7 +20,7 @@ export function formatWithDifferential(factor, variable, writer) {
 export function formatIntegral({ integrand, variable }, writer) {
   const body = areEqual(integrand, ONE)
     ? ''
-    : `${bracketOperand(integrand, writer.formatNode(integrand))} \\,`;
+    : `${bracketOperand(writer.formatNode(integrand))} \\,`;
   return `\\int ${body} ${formatDifferential(variable)}`;
 }
 

@@ -5,11 +5,12 @@ import { ONE, ZERO, areEqual, convertToNode } from '../../../math/expression/nod
 import { substituteExpression } from '../../../math/expression/transform.js';
 import { getCoefficients } from '../../../math/polynomial/getCoefficients.js';
 import {
+  bracketOperand,
   formatFraction,
   joinEqualities,
   joinTerms,
 } from '../../../typesetting/latex/latexHelpers.js';
-import { bracketOperand, joinFormulas } from '../createStepWriter.js';
+import { joinFormulas } from '../createStepWriter.js';
 import { formatIntegral, formatScaledIntegral } from './integralNotation.js';
 
 const UNKNOWN_LETTERS = [...'ABCDEGHJKLMNP'];
@@ -26,7 +27,7 @@ function nameUnknowns({ fractions, variable }, writer) {
 function formatClearedTerm({ letters, numerator, cofactors }, writer) {
   const multiplier = multiplyFactors(cofactors);
   if (areEqual(multiplier, ONE)) return numerator;
-  const multiplierLatex = bracketOperand(multiplier, writer.formatNode(multiplier));
+  const multiplierLatex = bracketOperand(writer.formatNode(multiplier));
   return `${letters.length > 1 ? `(${numerator})` : numerator} ${multiplierLatex}`;
 }
 

@@ -1,5 +1,9 @@
-import { joinEqualities, joinTerms } from '../../../typesetting/latex/latexHelpers.js';
-import { bracketOperand, joinFormulas } from '../createStepWriter.js';
+import {
+  bracketOperand,
+  joinEqualities,
+  joinTerms,
+} from '../../../typesetting/latex/latexHelpers.js';
+import { joinFormulas } from '../createStepWriter.js';
 import {
   formatDifferential,
   formatIntegral,
@@ -115,7 +119,7 @@ export function explainTabularParts(rule, { writer }) {
   );
   const products = rows.slice(1).map(({ integral }, index) => {
     const factors = [rows[index].derivative, integral].map((node) =>
-      bracketOperand(node, writer.formatNode(node)),
+      bracketOperand(writer.formatNode(node)),
     );
     return (index % 2 === 0 ? '' : '-') + factors.join(' \\cdot ');
   });

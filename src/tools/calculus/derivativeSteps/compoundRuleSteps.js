@@ -3,11 +3,12 @@ import { createProduct } from '../../../math/expression/constructors.js';
 import { createNumber, createSymbol } from '../../../math/expression/nodes.js';
 import { expandAndCollect } from '../../../math/simplification/combineFractions.js';
 import {
+  bracketOperand,
   formatFraction,
   joinEqualities,
   joinTerms,
 } from '../../../typesetting/latex/latexHelpers.js';
-import { bracketOperand, joinFormulas, orderTermRules } from '../createStepWriter.js';
+import { joinFormulas, orderTermRules } from '../createStepWriter.js';
 import { isBasicRule } from './basicRuleSteps.js';
 import {
   formatConclusion,
@@ -93,7 +94,7 @@ function listQuotientSides({ children: [top, bottom] }, writer) {
   if ([top, bottom].every(isShortBasicRule)) {
     const [minuend, subtrahend] = pairs.map((pair) => expandAndCollect(createProduct(...pair)));
     numerators.push(
-      `${writer.formatNode(minuend)} - ${bracketOperand(subtrahend, writer.formatNode(subtrahend))}`,
+      `${writer.formatNode(minuend)} - ${bracketOperand(writer.formatNode(subtrahend))}`,
     );
   }
   const denominator = writer.formatPower(bottom.expression, createNumber(2));
