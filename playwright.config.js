@@ -27,5 +27,6 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testMatch: '*.spec.js' },
     { name: 'screenshots', testMatch: 'captureScreenshots.js' },
+    { name: 'benchmark', testDir: 'benchmark/screens', testMatch: 'measureScreens.js' },
   ],
 });
