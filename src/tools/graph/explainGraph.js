@@ -111,6 +111,13 @@ function summarizeFacts(facts) {
     .join('; ');
 }
 
+/** One curve's intercepts, or where two curves meet. Three curves have no one-line answer. */
+function summarizeGraph(sections, [intersectionFact]) {
+  if (sections.length === 1) return summarizeFacts(sections[0].interceptFacts);
+  if (sections.length > 2 || !intersectionFact.expr) return null;
+  return summarizeFacts([{ ...intersectionFact, label: 'Intersections' }]);
+}
+
 /** With several functions, a row that names each one heads its facts in the shared text. */
 function listSharedFacts(sections) {
   if (sections.length === 1) return sections[0].facts;
@@ -140,17 +147,11 @@ export function explainGraph({ functions, xRange }, result, format) {
   );
   const intersectionFacts = intersections.map(({ fact }) => fact);
   const title = sections.map(({ equation }) => formatPlainText(equation)).join(', ');
-  const intersectionPoints = [...new Set(intersectionFacts.flatMap(({ expr }) => expr ?? []))];
-  const summaryFacts =
-    intersectionPoints.length > 0
-      ? [{ label: 'Intersections', expr: formatList(intersectionPoints) }]
-      : sections[0].interceptFacts;
 
   return {
     title,
     problem: `Graph ${title} ${rangeText}`,
-    summary:
-      sections.length > 1 && intersectionPoints.length === 0 ? title : summarizeFacts(summaryFacts),
+    summary: summarizeGraph(sections, intersectionFacts) ?? title,
     answer: {
       heading: 'Intercepts and trends',
       facts: [...listSharedFacts(sections), ...intersectionFacts],
