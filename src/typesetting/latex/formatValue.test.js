@@ -15,6 +15,10 @@ test.each([
   ['0.0009999', 2, '1.00 × 10⁻³'],
   ['2^64', 2, '18446744073709551616.00'],
   ['10^12 pi', 8, '3141592653589.79323846'],
+  ['1e400 + ln 2', 2, '1.00 × 10⁴⁰⁰'],
+  ['1e-400 ln 2', 2, '6.93 × 10⁻⁴⁰¹'],
+  ['1e20 atan(2)', 2, '110714871779409050301.71'],
+  ['1e400 (ln 6 - ln 2 - ln 3)', 2, '0.00'],
   ['e^1000', 2, '1.97 × 10⁴³⁴'],
 ])('formatDecimal writes %s with %i decimals as %s', (text, decimals, expected) => {
   expect(formatPlainText(formatDecimal(parseExpression(text).expression, decimals))).toBe(expected);
