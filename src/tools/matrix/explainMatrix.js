@@ -33,10 +33,11 @@ const OPERATIONS = {
 export function explainMatrix({ operation, typedEntries }, result, format) {
   const { titlePrefix, stepsTitle, explainResult } = OPERATIONS[operation];
   const title = `${titlePrefix} ${formatPlainText(encloseMatrix(typedEntries))}`;
+  const useDegrees = typedEntries.flat().some((latex) => latex.includes('\\degree'));
   return {
     title,
     problem: title,
     stepsTitle,
-    ...explainResult(result, createMatrixNotation(format)),
+    ...explainResult(result, createMatrixNotation({ ...format, useDegrees })),
   };
 }

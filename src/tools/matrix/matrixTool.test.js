@@ -102,6 +102,11 @@ describe('determinant', () => {
     expect(formulas[2]).toBe('0 · M₁₂ = 0');
   });
 
+  test('keeps angles that were typed in degrees', () => {
+    const steps = getSteps('determinant', 'cos(20°) -sin(20°); sin(20°) cos(20°)');
+    expect(formatExpressions(steps)).toContain('det A = cos²(20°) + sin²(20°) = 1');
+  });
+
   test('that cancels past the working precision is refused, and not shown as 0', () => {
     const matrixText =
       '123456789012345678 6.67e-11 123456789012345678; 3e30 e^-50 3e30; 6.67e-11 e^50 e^-50';

@@ -1,7 +1,10 @@
 // Writes a canonical expression as a textbook prints it. `format.useDecimals` selects 0.7 over
-// 7/10, for problems that were typed with decimals.
+// 7/10, for problems that were typed with decimals. `format.useDegrees` selects cos(35°) over
+// cos(7π/36) in the same way.
 import { createPower, createProduct, createSum } from '../../math/expression/constructors.js';
 import {
+  PI,
+  areEqual,
   convertToNode,
   createNumber,
   getBase,
@@ -14,6 +17,7 @@ import {
 } from '../../math/expression/nodes.js';
 import { orderTerms } from '../../math/expression/orderTerms.js';
 import { isDivisor } from '../../math/expression/productParts.js';
+import { TRIGONOMETRIC_NAMES } from '../../math/expression/trigonometricValues.js';
 import { formatExactMagnitude } from './formatRational.js';
 import {
   formatDelimitedCall,
@@ -40,8 +44,20 @@ function isBareArgument({ name, argument }) {
   return isIntegerNode(first) && others.length === 1 && others[0].type === 'symbol';
 }
 
+function formatArgument({ name, argument }, format) {
+  const { coefficient, factors } = splitCoefficient(argument);
+  const isAngle =
+    format.useDegrees &&
+    TRIGONOMETRIC_NAMES.includes(name) &&
+    factors.length === 1 &&
+    areEqual(factors[0], PI);
+  return isAngle
+    ? `${formatLatex(coefficient.mul(180), { useDecimals: true })}\\degree`
+    : formatNode(argument, format);
+}
+
 function formatCall(node, format, superscript = '') {
-  const argument = formatNode(node.argument, format);
+  const argument = formatArgument(node, format);
   if (isDelimitedCall(node)) return formatDelimitedCall(node.name, argument);
   const name = formatFunctionName(node.name) + superscript;
   return isBareArgument(node) ? `${name} ${argument}` : `${name}(${argument})`;
