@@ -6,7 +6,7 @@ const FUNCTION_DELIMITERS = {
   floor: ['\\lfloor', '\\rfloor'],
   ceil: ['\\lceil', '\\rceil'],
 };
-const INNERMOST_GROUP_PATTERN = /\{[^{}]*\}|\([^()]*\)/g;
+const INNERMOST_GROUP_PATTERN = /\{[^{}]*\}|\([^()]*\)|\\left(?:(?!\\left).)*?\\right/g;
 const ATOM_PATTERN = /^([\d.]+|[a-z]|\\pi ?)$/;
 
 export function formatSymbolName(name) {

@@ -4,12 +4,15 @@ test.each(['-2', '1 + \\sqrt{2}', '3 \\times 10^{20}'])('bracketOperand brackets
   expect(bracketOperand(latex)).toBe(`(${latex})`);
 });
 
-test.each(['2', '\\sqrt{4 - 2 \\sqrt{2}}', '\\frac{1 + \\sqrt{5}}{2}', '\\ln(e - 1)'])(
-  'bracketOperand leaves %s as it is',
-  (latex) => {
-    expect(bracketOperand(latex)).toBe(latex);
-  },
-);
+test.each([
+  '2',
+  '\\sqrt{4 - 2 \\sqrt{2}}',
+  '\\frac{1 + \\sqrt{5}}{2}',
+  '\\ln(e - 1)',
+  '\\left| x - 1 \\right|',
+])('bracketOperand leaves %s as it is', (latex) => {
+  expect(bracketOperand(latex)).toBe(latex);
+});
 
 test.each([
   ['1.5', '1.5^{2}'],
