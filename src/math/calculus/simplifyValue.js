@@ -20,6 +20,7 @@ import {
 } from '../expression/nodes.js';
 import { mapChildren } from '../expression/transform.js';
 import { catchMathError } from '../MathError.js';
+import { getRationalGcd } from '../numbers/getRationalGcd.js';
 import { factorRational } from '../numbers/radicals.js';
 
 const MAX_COMBINED_EXPONENT = 12;
@@ -47,7 +48,7 @@ function isRationalLogarithm(term) {
 function combineLogarithms(node) {
   const logarithms = getTerms(node).filter(isRationalLogarithm).map(splitCoefficient);
   if (logarithms.length < 2) return node;
-  const multiplier = logarithms.reduce((gcd, { coefficient }) => gcd.gcd(coefficient), ZERO.value);
+  const multiplier = getRationalGcd(logarithms.map(({ coefficient }) => coefficient));
   const exponents = logarithms.map(({ coefficient }) => coefficient.div(multiplier));
   if (exponents.some((exponent) => exponent.abs().gt(MAX_COMBINED_EXPONENT))) return node;
   const powers = logarithms.map(({ factors }, index) =>

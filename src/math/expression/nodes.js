@@ -168,6 +168,10 @@ export function containsNode(node, predicate) {
   return predicate(node) || getChildren(node).some((child) => containsNode(child, predicate));
 }
 
+export function listDistinctNodes(nodes) {
+  return [...new Map(nodes.map((node) => [node.key, node])).values()];
+}
+
 /** Returns the distinct nodes in `node` that satisfy `predicate`, outermost first. */
 export function collectNodes(node, predicate) {
   const nodesByKey = new Map();

@@ -30,3 +30,9 @@ export function splitFraction(term) {
     denominator: createProduct(coefficient.d, ...divisors),
   };
 }
+
+/** True for a sum such as 1 + 1/x, which has a variable in the denominator of a term. */
+export function isSumWithFraction(node) {
+  const isVariableDivisor = (factor) => isDivisor(factor) && !factor.isConstant;
+  return node.type === 'sum' && node.terms.some((term) => getFactors(term).some(isVariableDivisor));
+}

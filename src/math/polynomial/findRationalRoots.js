@@ -50,10 +50,10 @@ function bisectInterval(coefficients, start, end) {
  * Returns ascending integers that include every integer root. The polynomial is monotonic between
  * two neighbours that are more than 1 apart, and has no root there.
  */
-function findBreakpoints(coefficients, bound) {
+function listRootCandidates(coefficients, bound) {
   if (coefficients.length === 1) return [-bound, bound];
   const derivative = coefficients.slice(1).map((value, index) => value * BigInt(index + 1));
-  const endpoints = findBreakpoints(derivative, bound);
+  const endpoints = listRootCandidates(derivative, bound);
   return endpoints
     .flatMap((endpoint, index) =>
       index === 0
@@ -79,7 +79,7 @@ export function findRationalRoots(polynomial) {
 
   const roots = [];
   let cofactor = polynomial;
-  for (const candidate of findBreakpoints(scaled, getRootBound(scaled))) {
+  for (const candidate of listRootCandidates(scaled, getRootBound(scaled))) {
     if (getSignAt(scaled, candidate) !== 0) continue;
     const root = createRational(candidate, scale);
     const divisor = [root.neg(), createRational(1)];

@@ -1,6 +1,9 @@
 // A polynomial is an array of coefficients indexed by degree, with no trailing zero. The zero
 // polynomial is the empty array. Coefficients are rationals, unless a function is given a `field`.
+import { getRationalGcd } from '../numbers/getRationalGcd.js';
 import { RATIONAL_FIELD } from './coefficientFields.js';
+
+export const QUADRATIC_LENGTH = 3;
 
 function trimPolynomial(coefficients, field) {
   let length = coefficients.length;
@@ -41,11 +44,7 @@ export function dividePolynomials(dividend, divisor, field = RATIONAL_FIELD) {
  * positive leading coefficient.
  */
 export function getContent(polynomial) {
-  const divisor = polynomial.reduce(
-    (gcd, coefficient) => gcd.gcd(coefficient),
-    RATIONAL_FIELD.zero,
-  );
-  return divisor.mul(polynomial[polynomial.length - 1].s);
+  return getRationalGcd(polynomial).mul(polynomial[polynomial.length - 1].s);
 }
 
 /** Divides a nonzero polynomial by its content. */

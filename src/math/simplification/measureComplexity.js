@@ -1,5 +1,5 @@
-import { MINUS_ONE, areEqual, getFactors, isRationalNode } from '../expression/nodes.js';
-import { isDivisor } from '../expression/productParts.js';
+import { MINUS_ONE, areEqual, isRationalNode } from '../expression/nodes.js';
+import { isDivisor, isSumWithFraction } from '../expression/productParts.js';
 
 // A letter costs 1.
 const DIGIT_COST = 0.1;
@@ -22,8 +22,9 @@ function measureTerm(term) {
 /** Measures a factor or a base, where a sum needs brackets. */
 function measureOperand(node) {
   if (node.type !== 'sum') return measureComplexity(node);
-  const hasFraction = node.terms.some((term) => getFactors(term).some(isDivisor));
-  return measureComplexity(node) + BRACKET_COST + (hasFraction ? NESTED_FRACTION_COST : 0);
+  return (
+    measureComplexity(node) + BRACKET_COST + (isSumWithFraction(node) ? NESTED_FRACTION_COST : 0)
+  );
 }
 
 function measureProduct({ factors }) {

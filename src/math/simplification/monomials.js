@@ -3,7 +3,6 @@
 import { createPower, createProduct, createSum } from '../expression/constructors.js';
 import {
   ONE,
-  ZERO,
   areEqual,
   getBase,
   getExponent,
@@ -11,6 +10,7 @@ import {
   isRadical,
   splitCoefficient,
 } from '../expression/nodes.js';
+import { getRationalGcd } from '../numbers/getRationalGcd.js';
 
 /** Maps the key of each kernel to its `degree`, its `factor` in `term`, and `isExponential`. */
 export function getKernelPowers(term) {
@@ -36,10 +36,7 @@ export function divideTerms(node, divisor) {
 
 /** Returns the positive rational that divides the terms into coprime integer coefficients. */
 export function getRationalContent(node) {
-  return getTerms(node).reduce(
-    (divisor, term) => divisor.gcd(splitCoefficient(term).coefficient),
-    ZERO.value,
-  );
+  return getRationalGcd(getTerms(node).map((term) => splitCoefficient(term).coefficient));
 }
 
 export function dropConstantTerms(node) {

@@ -7,6 +7,7 @@ import {
 import { distributeProducts } from '../expression/expandExpression.js';
 import {
   MINUS_ONE,
+  ONE,
   areEqual,
   getBase,
   getExponent,
@@ -17,10 +18,12 @@ import {
   isExponential,
   isPositiveIntegerNode,
 } from '../expression/nodes.js';
-import { isDivisor, partitionFactors } from '../expression/productParts.js';
+import { isDivisor, isSumWithFraction, partitionFactors } from '../expression/productParts.js';
 import { computeWithinLimit } from '../expression/workLimit.js';
 import { combineFractions } from './combineFractions.js';
+import { findCommonFactor } from './findCommonFactor.js';
 import { selectSimplest } from './measureComplexity.js';
+import { divideTerms } from './monomials.js';
 import { isTrigonometricCall } from './trigonometricFunctions.js';
 import { applyPythagoreanIdentities, applyQuotientIdentities } from './trigonometricIdentities.js';
 
@@ -86,6 +89,20 @@ function distributeFactoredForm(factored) {
   return divisors.length === 0 || isSumOfMonomials(distributed) ? distributed : factored;
 }
 
+function isCompoundFraction(term) {
+  return getFactors(term).some(isDivisor) && getFactors(term).some(isSumWithFraction);
+}
+
+/** Writes (a/b − c)/d as (a − bc)/(bd), without multiplying out bc. */
+function extractCommonFactors(term) {
+  const factors = getFactors(term).map((factor) => {
+    const commonFactor = factor.type === 'sum' ? findCommonFactor(factor) : ONE;
+    if (areEqual(commonFactor, ONE)) return factor;
+    return createProduct(commonFactor, extractCommonFactors(divideTerms(factor, commonFactor)));
+  });
+  return createProduct(...factors);
+}
+
 function selectSimplestForm(node) {
   if (isSumOfMonomials(node)) return node;
   if (getFactors(node).some(isPowerTower)) {
@@ -100,7 +117,9 @@ function selectSimplestForm(node) {
       : simplifyFunctionQuotients(node);
   const factored = normalizeSign(combineFractions(termwise));
   const candidates = [distributeFactoredForm(factored), factored].map(simplifyFunctionQuotients);
-  return selectSimplest(termwise, ...candidates);
+  return isCompoundFraction(termwise)
+    ? selectSimplest(...candidates, extractCommonFactors(termwise))
+    : selectSimplest(termwise, ...candidates);
 }
 
 /**

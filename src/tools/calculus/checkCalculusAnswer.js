@@ -1,32 +1,40 @@
 import { compareFunctionsAt } from '../../math/calculus/compareFunctions.js';
 import { differentiateExpression } from '../../math/calculus/differentiation/findDerivative.js';
-import { failsAround } from '../../math/calculus/points/domainChecks.js';
+import { findJump } from '../../math/calculus/integration/findJump.js';
+import { isUndefinedAround } from '../../math/calculus/points/domainChecks.js';
 import { listSampleValues } from '../../math/calculus/points/listSampleValues.js';
 import { compileExpression } from '../../math/expression/compileExpression.js';
 import { collectDomainConditions } from '../../math/expression/transform.js';
+import { normalizeSigns } from '../../math/parser/normalizeText.js';
+import { formatPlainText } from '../../typesetting/formatPlainText.js';
+import { formatLatex } from '../../typesetting/latex/formatLatex.js';
 import { formatDecimal } from '../../typesetting/latex/formatValue.js';
 import { UNKNOWN_CHECK, checkStudentAnswer } from '../shared/checkStudentAnswer.js';
 
 const MIN_AGREEMENT_COUNT = 4;
 const DECIMAL_COUNTS = [2, 4, 6, 8, 10, 12];
-// A leading f′(x) =, y′ =, dy/dx = or F(x) =, and a trailing + C.
-const LABEL_PATTERN = /^\s*([a-z]['′’]?\s*(\(\s*[a-zθ]\s*\))?|d[a-z]?\/d[a-zθ])\s*=/i;
-const INTEGRATION_CONSTANT_PATTERN = /\+\s*([ck])\s*$/i;
+// Everything up to the last equals sign, such as f′(x) = or ∫ x dx =.
+const LABEL_PATTERN = /^.*=/;
+// A first or last term C, c, K or C₁.
+const CONSTANT_TERM_PATTERN = /^\s*([ck])[\d₁]?\s*(?:\+|(?=-)|$)|[+-]\s*([ck])_?[\d₁]?\s*$/gi;
+const CONSTANT_IN_DERIVATIVE_CHECK = {
+  verdict: 'incorrect',
+  message: 'A derivative has no constant of integration. Leave it out.',
+};
 
-function removeDecorations({ studentAnswer, mode, variable }) {
-  return studentAnswer
-    .replace(LABEL_PATTERN, '')
-    .replace(INTEGRATION_CONSTANT_PATTERN, (text, letter) =>
-      mode === 'integral' && letter !== variable.name ? '' : text,
-    );
+function removeIntegrationConstant(text, variable) {
+  return text.replace(CONSTANT_TERM_PATTERN, (term, firstLetter, lastLetter) => {
+    if ((firstLetter ?? lastLetter) === variable.name) return term;
+    return term === text ? '0' : '';
+  });
 }
 
 /** Returns the two functions that must be equal, and how to word the outcome. */
-function defineComparison({ mode, expression, variable }, answer) {
+function defineComparison({ mode, expression, variable }, result, answer) {
   if (mode === 'derivative') {
     return {
       actual: answer.expression,
-      expected: differentiateExpression(expression, variable),
+      expected: result.derivative,
       labels: ['yours', 'the derivative'],
       correctMessage: 'Correct. Your answer is equivalent to the derivative.',
       incorrectMessage: 'Not the same. They differ at',
@@ -53,17 +61,12 @@ function formatCounterexample({ actual, expected, labels }, x) {
     .join(' \\\\ ');
 }
 
-/** Ignores a single undefined point, such as x = 1 for (x² − 1)/(x − 1). */
-function findUndefinedSample(typedExpression, samples) {
-  const conditions = collectDomainConditions(typedExpression);
-  return samples.find((x) => conditions.some((condition) => failsAround(condition, x)));
-}
-
-function judgeAnswer(problem, answer) {
-  const comparison = defineComparison(problem, answer);
+/** Compares the answer with the expected function at sample values across its domain. */
+function judgeSamples(problem, result, answer) {
+  const comparison = defineComparison(problem, result, answer);
   const { actual, expected } = comparison;
   if (!actual || !expected) return UNKNOWN_CHECK;
-  const describeLocation = (x) => `${problem.variable.name} = ${x}`.replace('-', '−');
+  const describeLocation = (x) => `${problem.variable.name} = ${x}`.replace(/-/g, '−');
   const evaluateFunction = compileExpression(problem.typedExpression);
   const evaluateExpected = compileExpression(expected);
   const samples = listSampleValues(
@@ -81,20 +84,39 @@ function judgeAnswer(problem, answer) {
     }
   }
 
-  const agrees = agreementCount >= MIN_AGREEMENT_COUNT;
-  const undefinedSample = findUndefinedSample(answer.typedExpression, samples);
+  const isEquivalent = agreementCount >= MIN_AGREEMENT_COUNT;
+  const conditions = collectDomainConditions(answer.typedExpression);
+  const undefinedSample = samples.find((x) => isUndefinedAround(conditions, x));
   if (undefinedSample === undefined) {
-    return agrees ? { verdict: 'correct', message: comparison.correctMessage } : UNKNOWN_CHECK;
+    return isEquivalent
+      ? { verdict: 'correct', message: comparison.correctMessage }
+      : UNKNOWN_CHECK;
   }
   const reason = `not defined at ${describeLocation(undefinedSample)}, where the function is.`;
-  return agrees
+  return isEquivalent
     ? { verdict: 'partial', message: `Right on part of the domain only. Yours is ${reason}` }
     : { verdict: 'incorrect', message: `Not the same. Yours is ${reason}` };
 }
 
+/** F′ = f at every sample does not rule out a jump, which would need two different constants. */
+function judgeContinuity(problem, { antiderivative }, answer) {
+  const jump = findJump(answer.typedExpression, problem);
+  // After t = tan(x/2), the textbook's own answer jumps too.
+  if (!jump || (antiderivative && findJump(antiderivative, problem))) return null;
+  const location = `${problem.variable.name} = ${formatPlainText(formatLatex(jump.node))}`;
+  const message = `Right on each side of ${location}, but yours jumps there. An antiderivative must be continuous.`;
+  return { verdict: 'partial', message };
+}
+
 /** Returns the answer check for `problem.studentAnswer`, or null if that is blank. */
-export function checkCalculusAnswer(problem) {
-  return checkStudentAnswer(removeDecorations(problem), [problem.variable], (answer) =>
-    judgeAnswer(problem, answer),
-  );
+export function checkCalculusAnswer(problem, result) {
+  const { mode, studentAnswer, variable } = problem;
+  const rightSide = normalizeSigns(studentAnswer).replace(LABEL_PATTERN, '');
+  const text = removeIntegrationConstant(rightSide, variable);
+  return checkStudentAnswer(text, [variable], (answer) => {
+    const check = judgeSamples(problem, result, answer);
+    if (check.verdict !== 'correct') return check;
+    if (mode === 'integral') return judgeContinuity(problem, result, answer) ?? check;
+    return text === rightSide ? check : CONSTANT_IN_DERIVATIVE_CHECK;
+  });
 }

@@ -47,6 +47,9 @@ export function createStepWriter(format) {
     addStep(text, ...lines) {
       steps.push({ text, expr: lines.join(' \\\\ ') });
     },
+    appendTerm(term) {
+      steps[steps.length - 1].expr += ` + ${term}`;
+    },
     appendLine(line) {
       steps[steps.length - 1].expr += ` \\\\ ${line}`;
     },

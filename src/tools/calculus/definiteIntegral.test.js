@@ -51,6 +51,18 @@ describe('an exact value', () => {
     expect(result.antiderivativeText).toBe('x^3/3');
   });
 
+  test('takes two steps for a single power', () => {
+    const { steps } = runIntegral('x^2', 0, 2).explanation;
+    expect(steps.map(({ expr }) => formatPlainText(expr))).toEqual([
+      '∫ x² dx = x³/3 + C',
+      'F(2) − F(0) = 2³/3 − 0³/3 = 8/3 − 0 = 8/3',
+    ]);
+  });
+
+  test('keeps its significant digits in scientific notation', () => {
+    expect(runIntegral('sqrt(x)', '0', '1e9').summary).toContain('≈ 2.11 × 10¹³');
+  });
+
   test('allows for a jump of the antiderivative', () => {
     const { result } = runIntegral('1/(2+cos x)', '0', '2pi');
     expect(result.definite.status).toBe('exact');
@@ -199,4 +211,12 @@ describe('the bounds', () => {
   ])('%s and %s are refused', (lowerBound, upperBound, message) => {
     expect(runIntegral('x', lowerBound, upperBound).errors).toEqual({ upperBound: message });
   });
+});
+
+test('an antiderivative that jumps comes with a note', () => {
+  expect(runIntegral('1/(2+cos x)').answer.notes).toEqual([expect.stringContaining('x = π')]);
+});
+
+test('the constant of integration avoids the variable C', () => {
+  expect(runIntegral('2C').summary).toBe('F(C) = C² + k');
 });

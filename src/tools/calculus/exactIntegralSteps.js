@@ -2,8 +2,8 @@
 import { areEqual } from '../../math/expression/nodes.js';
 import { computeWithinLimit } from '../../math/expression/workLimit.js';
 import { formatOperand, formatValue } from '../../typesetting/latex/formatValue.js';
-import { joinEqualities, joinTerms } from '../../typesetting/latex/latexHelpers.js';
-import { isShortValue } from './calculusNotation.js';
+import { bracketOperand, joinEqualities, joinTerms } from '../../typesetting/latex/latexHelpers.js';
+import { haveSameSymbols, isShortValue } from './calculusNotation.js';
 import { formatLongConstant } from './formatApproximation.js';
 
 const MAX_SHOWN_SEGMENT_COUNT = 4;
@@ -16,12 +16,24 @@ function formatRoundedOperands(minuend, subtrahend, decimals) {
   return `${first} - ${second.startsWith('-') ? `(${second})` : second}`;
 }
 
-/** Writes `leftSide = F(b) − F(a) = value` with the numbers filled in. */
-function formatSubtraction(leftSide, { ends, value }, { format, formatShortEquation }) {
+/** Writes F(b) − F(a) with the bounds put into F, or returns null if an end needs a limit. */
+function formatSubstitutedEnds({ ends, antiderivative }, { formatAtPoint }) {
+  if (ends.some(({ isLimit }) => isLimit)) return null;
+  const [subtrahend, minuend] = ends.map(({ point }) => formatAtPoint(antiderivative, point));
+  return minuend && subtrahend && `${minuend} - ${bracketOperand(subtrahend)}`;
+}
+
+/** Writes `subject = F(b) − F(a) = value` with the numbers filled in. */
+function formatSubtraction(subject, segment, notation) {
+  const { format, formatShortEquation } = notation;
+  const { ends, value } = segment;
   const [subtrahend, minuend] = ends.map(({ limit }) => limit.value);
+  const substitution = formatSubstitutedEnds(segment, notation);
+  const leftSide = substitution ? `${subject} = ${substitution}` : subject;
   if ([minuend, subtrahend, value].every((node) => isShortValue(node, format))) {
     const operands = `${formatValue(minuend, format)} - ${formatOperand(subtrahend, format)}`;
-    return joinEqualities(leftSide, operands, formatValue(value, format));
+    const isRedundant = substitution && haveSameSymbols(substitution, operands);
+    return joinEqualities(isRedundant ? subject : leftSide, operands, formatValue(value, format));
   }
   const operands = computeWithinLimit(MAX_OPERAND_WORK, () =>
     formatRoundedOperands(minuend, subtrahend, format.decimals + EXTRA_DECIMAL_COUNT),

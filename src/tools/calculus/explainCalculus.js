@@ -18,6 +18,6 @@ export function explainCalculus(problem, result, format) {
       notes: format.angleUnit === 'deg' ? [...notes, RADIANS_NOTE] : notes,
     },
     variableName: problem.variable.name,
-    answerCheck: checkCalculusAnswer(problem),
+    answerCheck: checkCalculusAnswer(problem, result),
   };
 }

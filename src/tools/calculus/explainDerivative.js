@@ -1,6 +1,7 @@
 import { formatAscii } from '../../math/expression/formatAscii.js';
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import { createTangentPlot } from './calculusPlots.js';
+import { createSimplificationSteps } from './createSimplificationSteps.js';
 import { createDerivativeSteps } from './derivativeSteps/createDerivativeSteps.js';
 import {
   NO_DERIVATIVE_REASONS,
@@ -74,9 +75,12 @@ export function explainDerivative(problem, result, notation) {
 
   const steps = [
     ...(derivative
-      ? createDerivativeSteps({ expression, variable, derivative, rule }, notation.format)
+      ? [
+          ...createSimplificationSteps(problem, notation),
+          ...createDerivativeSteps({ variable, derivative, rule }, notation.formulaFormat),
+        ]
       : []),
-    ...(point ? createPointSteps(point, atPoint, notation) : []),
+    ...(point ? createPointSteps(point, { ...atPoint, expression, derivative }, notation) : []),
   ];
   return {
     title,

@@ -1,7 +1,11 @@
-import { ZERO, areEqual } from '../../math/expression/nodes.js';
+import { findJump } from '../../math/calculus/integration/findJump.js';
+import { isPeriodicCall } from '../../math/calculus/points/subexpressions.js';
+import { ZERO, areEqual, containsNode, isCallTo } from '../../math/expression/nodes.js';
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
+import { joinTerms } from '../../typesetting/latex/latexHelpers.js';
 import { createAntiderivativeSteps } from './antiderivativeSteps/createAntiderivativeSteps.js';
 import { createAreaPlot } from './calculusPlots.js';
+import { createSimplificationSteps } from './createSimplificationSteps.js';
 import { createDefiniteIntegralSteps, formatIntegralEquation } from './definiteIntegralSteps.js';
 
 const NUMERIC_LABEL = 'numeric; no closed form shown';
@@ -13,15 +17,28 @@ const FAILURE_MESSAGES = {
   unreliable: "This integral couldn't be computed reliably",
 };
 
-function formatAntiderivative(antiderivative, notation) {
-  return areEqual(antiderivative, ZERO) ? 'C' : `${notation.formatNode(antiderivative)} + C`;
+function formatAntiderivative(antiderivative, { formatNode, integrationConstant }) {
+  const terms = areEqual(antiderivative, ZERO) ? [] : [formatNode(antiderivative)];
+  return joinTerms([...terms, integrationConstant]);
 }
 
-function createIntegrationSteps({ expression, variable }, { antiderivative, rule }, { format }) {
-  return createAntiderivativeSteps(
-    { integrand: expression, variable, antiderivative, rule },
-    format,
-  );
+function createIntegrationSteps(problem, { rule }, notation) {
+  return [
+    ...createSimplificationSteps(problem, notation),
+    ...createAntiderivativeSteps(rule, notation.formulaFormat),
+  ];
+}
+
+/** Substituting a tangent leaves arctan(k tan x) in F, which jumps where the function does not. */
+function listJumpNotes(problem, antiderivative, notation) {
+  const isArctangentOfPeriodic = (node) =>
+    isCallTo(node, 'atan') && containsNode(node, isPeriodicCall);
+  const jump =
+    containsNode(antiderivative, isArctangentOfPeriodic) && findJump(antiderivative, problem);
+  if (!jump) return [];
+  return [
+    `This formula holds between its jumps, such as the one at ${notation.describePoint(jump)}.`,
+  ];
 }
 
 function explainIndefiniteIntegral(problem, result, notation) {
@@ -48,8 +65,11 @@ function explainIndefiniteIntegral(problem, result, notation) {
     answer: {
       heading,
       lines: [`${integral} = ${formula}`],
-      notes: hasOneBound ? ['Enter both bounds for a definite integral.'] : [],
-      copyText: `${result.antiderivativeText} + C`,
+      notes: [
+        ...listJumpNotes(problem, result.antiderivative, notation),
+        ...(hasOneBound ? ['Enter both bounds for a definite integral.'] : []),
+      ],
+      copyText: `${result.antiderivativeText} + ${notation.integrationConstant}`,
     },
     explanation: { steps: createIntegrationSteps(problem, result, notation) },
   };

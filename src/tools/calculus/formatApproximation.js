@@ -6,6 +6,7 @@ import { formatScientific } from '../../typesetting/latex/formatRational.js';
 import { formatDecimal } from '../../typesetting/latex/formatValue.js';
 
 const MAX_RELATIVE_ERROR = 1e-10;
+const DOUBLE_DIGIT_COUNT = 14;
 
 /** Rounds the double `value` to `decimals` decimals, or to as many digits as its `error` supports. */
 export function formatApproximation({ value, error }, decimals) {
@@ -15,7 +16,9 @@ export function formatApproximation({ value, error }, decimals) {
   const isScientific = Math.abs(value) < 10 ** -decimals / 2;
   const shownDecimals = isScientific ? decimals - exponent : decimals;
   if (shownDecimals <= reliableDecimals) return formatDecimal(value, decimals);
-  if (!isScientific && reliableDecimals > 0) return formatDecimal(value, reliableDecimals);
+  const fitsDouble = exponent + reliableDecimals < DOUBLE_DIGIT_COUNT;
+  if (!isScientific && reliableDecimals > 0 && fitsDouble)
+    return formatDecimal(value, reliableDecimals);
 
   const digitCount = 1 + Math.min(decimals, exponent + reliableDecimals);
   const rounded = roundToSignificantDigits(convertToRational(value), digitCount);

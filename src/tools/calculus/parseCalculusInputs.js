@@ -1,6 +1,8 @@
+import { hasEmptyDomain } from '../../math/calculus/points/hasEmptyDomain.js';
 import { createExactPoint, createNumericPoint } from '../../math/calculus/points/points.js';
 import { ZERO, areEqual, createSymbol } from '../../math/expression/nodes.js';
 import { normalizeSigns } from '../../math/parser/normalizeText.js';
+import { removeOperator } from './removeOperator.js';
 
 const INFINITY_PATTERN = /^([+-]?) *(∞|inf|infinity|oo)$/i;
 // Points are also used as doubles, with room left for their squares and differences.
@@ -37,13 +39,30 @@ function readBounds(reader) {
   return { lowerBound, upperBound };
 }
 
+/** Returns the result of parseExpression with its one `variable`, or null. */
+function readFunction(reader, { mode, expression }) {
+  const { text, letter } = removeOperator(expression, mode);
+  const parsed = reader.readExpression('expression', { label: 'The function', text });
+  if (!parsed) return null;
+
+  const variable = parsed.variables[0] ?? createSymbol(letter ?? 'x');
+  if (letter && letter.toLowerCase() !== variable.name.toLowerCase()) {
+    return reader.addError('expression', `“d${letter}” doesn't match the letter ${variable.name}`);
+  }
+  if (hasEmptyDomain(parsed.typedExpression, variable)) {
+    const message = 'Outside domain: the function is not defined on any interval';
+    return reader.addError('expression', message, { isUnfinished: true });
+  }
+  return { ...parsed, variable };
+}
+
 /** Returns the parsed function, with `point`, or `lowerBound` and `upperBound`, each null if blank. */
-export function parseCalculusInputs({ mode, studentAnswer }, reader) {
-  const parsed = reader.readExpression('expression', { label: 'The function' });
+export function parseCalculusInputs(inputs, reader) {
+  const { mode, studentAnswer } = inputs;
+  const parsed = readFunction(reader, inputs);
   const points =
     mode === 'derivative'
       ? { point: readPoint(reader, 'evaluationPoint', 'The point') }
       : readBounds(reader);
-  const variable = parsed?.variables[0] ?? createSymbol('x');
-  return { ...parsed, ...points, mode, variable, studentAnswer };
+  return { ...parsed, ...points, mode, studentAnswer };
 }

@@ -113,3 +113,20 @@ test('refuses a point that holds a letter', () => {
     evaluationPoint: 'The point must be a number, without “x”',
   });
 });
+
+describe('the steps', () => {
+  test.each([
+    ['3x^2-2x', '-2', 'f′(−2) = 6 · (−2) − 2 = −14'],
+    ['3x^2-2x', '-2', 'f(−2) = 3 · (−2)² − 2 · (−2) = 16'],
+    ['sin x', '1', 'f′(1) = cos 1 ≈ 0.54'],
+    ['sqrt(x^2)', '-3', '√(x²) = |x|'],
+    ['x/x', '', 'x/x = 1, x ≠ 0'],
+  ])('for %s at "%s" show %s', (expression, point, expected) => {
+    const { steps } = runDerivative(expression, point).explanation;
+    expect(steps.map(({ expr }) => formatPlainText(expr))).toContain(expected);
+  });
+});
+
+test('a decimal point leaves the fractions in the formula', () => {
+  expect(getTileText(runDerivative('sqrt(x)', '0.7'), 'Derivative')).toBe('f′(x) = 1/(2√x)');
+});

@@ -57,9 +57,22 @@ function createSideSteps(point, { status, sides }, notation) {
   });
 }
 
-function createValueStep(point, { functionValue }, notation, text) {
-  const leftSide = `f(${notation.formatPoint(point)})`;
-  return { text, expr: notation.formatShortEquation(leftSide, functionValue) };
+function createValueStep(point, { expression, functionValue }, notation, text) {
+  const expr = notation.formatEvaluation({
+    name: 'f',
+    node: expression,
+    point,
+    value: functionValue,
+  });
+  return { text, expr };
+}
+
+function createSubstitutionStep(point, { derivative, slope }, notation) {
+  const expr = notation.formatEvaluation({ name: "f'", node: derivative, point, value: slope });
+  const text = derivative.isConstant
+    ? 'The derivative is constant.'
+    : 'Substitute the point into the derivative.';
+  return { text, expr };
 }
 
 function createDefinitionSteps(point, atPoint, notation) {
@@ -98,7 +111,7 @@ function createSlopeSteps(point, atPoint, notation) {
         { text: 'Differentiate that formula at the point.', expr },
       ];
     default:
-      return [{ text: 'Substitute the point into the derivative.', expr }];
+      return [createSubstitutionStep(point, atPoint, notation)];
   }
 }
 
@@ -117,6 +130,7 @@ function createTangentSteps(point, atPoint, notation) {
   ];
 }
 
+/** `atPoint` is the result at `point`, with the formulas `expression` and `derivative`. */
 export function createPointSteps(point, atPoint, notation) {
   const { status, condition } = atPoint;
   if (status === 'undefined') {

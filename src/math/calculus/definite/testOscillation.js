@@ -7,6 +7,7 @@ import { compileExpression } from '../../expression/compileExpression.js';
 import { createProduct, createQuotient } from '../../expression/constructors.js';
 import { ZERO, areEqual, containsNode, isRationalNode } from '../../expression/nodes.js';
 import { partitionFactors } from '../../expression/productParts.js';
+import { getRationalGcd } from '../../numbers/getRationalGcd.js';
 import { differentiateExpression } from '../differentiation/findDerivative.js';
 import { isFunctionOf } from '../integration/integrandShapes.js';
 import { findLimit, listOscillatingCalls } from '../limits/findLimit.js';
@@ -28,7 +29,7 @@ function testWaveArea(waveArea, approach) {
 function measureMean(wave, frequencies) {
   const ratios = frequencies.map((frequency) => createQuotient(frequency, frequencies[0]));
   if (!frequencies[0].isConstant || !ratios.every(isRationalNode)) return NaN;
-  const fundamental = ratios.reduce((gcd, { value }) => gcd.gcd(value), ZERO.value);
+  const fundamental = getRationalGcd(ratios.map(({ value }) => value));
   if (ratios.some(({ value }) => value.div(fundamental).abs().gt(MAX_HARMONIC))) return NaN;
 
   const period = (2 * Math.PI) / evaluateConstant(createProduct(fundamental, frequencies[0]));

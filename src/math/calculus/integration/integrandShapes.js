@@ -58,14 +58,17 @@ export function matchTrigonometricPowers(integrand, variable) {
   return otherFactors.length === 0 ? { family, sinePower, cosinePower } : null;
 }
 
+/** True for e^(2x) and 3^(x + 1). */
+export function isLinearExponential(node, variable) {
+  return node.type === 'power' && node.base.isConstant && isLinear(node.exponent, variable);
+}
+
 const SINUSOID_NAMES = ['sin', 'cos', 'sinh', 'cosh'];
 
 /** True for e^(2x), sin 3x and the like, whose second derivative is a multiple of themselves. */
 export function isExponentialOrSinusoid(node, variable) {
-  if (node.type === 'power') return node.base.isConstant && isLinear(node.exponent, variable);
-  return (
-    node.type === 'call' && SINUSOID_NAMES.includes(node.name) && isLinear(node.argument, variable)
-  );
+  if (node.type !== 'call') return isLinearExponential(node, variable);
+  return SINUSOID_NAMES.includes(node.name) && isLinear(node.argument, variable);
 }
 
 /** Returns the first quadratic under a square root in `integrand`, or null. */

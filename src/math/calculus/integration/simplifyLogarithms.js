@@ -16,7 +16,7 @@ import {
   hasNegativeCoefficient,
   isCallTo,
 } from '../../expression/nodes.js';
-import { isDivisor, splitConstantFactor } from '../../expression/productParts.js';
+import { isSumWithFraction, splitConstantFactor } from '../../expression/productParts.js';
 import { combineFractions } from '../../simplification/combineFractions.js';
 import { selectSimplest } from '../../simplification/measureComplexity.js';
 import { applyQuotientIdentities } from '../../simplification/trigonometricIdentities.js';
@@ -33,13 +33,10 @@ function splitLogarithmicTerm(term) {
   return { term, constant, argument, hasMagnitude };
 }
 
-const hasFractions = (node) =>
-  node.type === 'sum' && node.terms.flatMap(getFactors).some(isDivisor);
-
 function createLogarithmicTerm({ constant, argument, hasMagnitude }, variable) {
   const [, given] = splitConstantFactor(argument);
   const [, factored] = splitConstantFactor(combineFractions(given));
-  const simplest = hasFractions(given)
+  const simplest = isSumWithFraction(given)
     ? factored
     : selectSimplest(given, factored, applyQuotientIdentities(factored));
   if (simplest.isConstant) return ZERO;

@@ -9,10 +9,11 @@ import {
   createSum,
 } from '../../expression/constructors.js';
 import { createCall } from '../../expression/functionCalls.js';
-import { getTerms, isRationalNode } from '../../expression/nodes.js';
+import { isRationalNode } from '../../expression/nodes.js';
 import { substituteExpression } from '../../expression/transform.js';
 import { computeWithinLimit } from '../../expression/workLimit.js';
 import { catchMathError } from '../../MathError.js';
+import { dropConstantTerms } from '../../simplification/monomials.js';
 import { isPeriodicCall, listSubexpressions } from '../points/subexpressions.js';
 import { expandSeries } from './expandSeries.js';
 import { getSeriesSign, hasVanishingRemainder, splitSeries } from './seriesArithmetic.js';
@@ -47,10 +48,6 @@ export function listOscillatingCalls(expression, approach) {
   );
 }
 
-function getVariablePart({ argument }) {
-  return createSum(...getTerms(argument).filter((term) => !term.isConstant));
-}
-
 /**
  * If the oscillating calls share a period, each is constant along a sequence of points one period
  * apart. The limit cannot be finite if it is infinite along one such sequence or differs along two.
@@ -58,14 +55,14 @@ function getVariablePart({ argument }) {
 function isProvedOscillating(expression, approach) {
   const calls = listOscillatingCalls(expression, approach);
   if (calls.length === 0) return false;
-  const phase = getVariablePart(calls[0]);
-  const frequencies = calls.map((call) => createQuotient(getVariablePart(call), phase));
+  const phase = dropConstantTerms(calls[0].argument);
+  const frequencies = calls.map((call) => createQuotient(dropConstantTerms(call.argument), phase));
   if (!frequencies.every(isRationalNode)) return false;
   if (findSeriesLimit(phase, approach).kind !== 'infinite') return false;
 
   const limits = SAMPLE_PHASES.map((samplePhase) => {
     const sampledExpression = calls.reduce((node, call, index) => {
-      const shift = createDifference(call.argument, getVariablePart(call));
+      const shift = createDifference(call.argument, dropConstantTerms(call.argument));
       const angle = createSum(shift, createProduct(frequencies[index], samplePhase));
       return substituteExpression(node, call, createCall(call.name, angle));
     }, expression);

@@ -62,7 +62,7 @@ export function addSeries(left, right, termCount) {
 }
 
 /** Returns `factor` times each of `terms`, up to the first product that `remainder` absorbs. */
-function distributeTerm(factor, terms, remainder, termCount) {
+function distributeTerm(factor, terms, remainder) {
   const products = [];
   for (const term of terms) {
     const product = multiplyTerms(factor, term);
@@ -78,7 +78,7 @@ export function multiplySeries(left, right, termCount) {
     multiplyBounds(right.remainder, getDominantMonomial(left)),
   );
   return left.terms.reduce(({ terms, remainder }, factor) => {
-    const products = distributeTerm(factor, right.terms, remainder, termCount);
+    const products = distributeTerm(factor, right.terms, remainder);
     return truncateSeries(addTerms(terms, products), remainder, termCount);
   }, createBoundSeries(initialRemainder));
 }

@@ -2,7 +2,7 @@ import { extent, range } from 'd3-array';
 
 import { compileExpression } from '../../expression/compileExpression.js';
 import { createSum } from '../../expression/constructors.js';
-import { ZERO, isCallTo } from '../../expression/nodes.js';
+import { ZERO, isCallTo, listDistinctNodes } from '../../expression/nodes.js';
 import { canonicalizeExpression, collectDomainConditions } from '../../expression/transform.js';
 import { computeWithinLimit } from '../../expression/workLimit.js';
 import { STEP_OFFSETS, isStepCall } from './piecewiseFunctions.js';
@@ -41,8 +41,9 @@ function findZerosOfConditions(expression, search) {
       .filter((node) => isCallTo(node, 'abs'))
       .map(({ argument }) => canonicalizeExpression(argument)),
   ];
-  const expressionsByKey = new Map(criticalExpressions.map((node) => [node.key, node]));
-  return [...expressionsByKey.values()].flatMap((node) => solveEquation(node, ZERO, search));
+  return listDistinctNodes(criticalExpressions).flatMap((node) =>
+    solveEquation(node, ZERO, search),
+  );
 }
 
 /**

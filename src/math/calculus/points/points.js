@@ -18,6 +18,12 @@ export function createNumericPoint(value) {
   return { value, node: null };
 }
 
+export function createNumericInterval(from, to) {
+  return { lower: createNumericPoint(from), upper: createNumericPoint(to) };
+}
+
+export const REAL_LINE = createNumericInterval(-Infinity, Infinity);
+
 export function negatePoint({ value, node }) {
   return { value: -value, node: node && createNegation(node) };
 }

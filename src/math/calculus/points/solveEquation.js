@@ -19,7 +19,8 @@ import { isKnownNonnegative } from '../../expression/knownSign.js';
 import { E, PI, ZERO, areEqual, isRationalNode } from '../../expression/nodes.js';
 import { splitConstantFactor } from '../../expression/productParts.js';
 import { catchMathError } from '../../MathError.js';
-import { getDegreeBound } from '../../polynomial/getCoefficients.js';
+import { dropConstantTerms } from '../../simplification/monomials.js';
+import { isLinear } from '../integration/integrandShapes.js';
 import { comparePoints, createExactPoint } from './points.js';
 import { searchZeros } from './searchZeros.js';
 import { solvePolynomial } from './solvePolynomial.js';
@@ -57,11 +58,11 @@ function solveBySampling(expression, search) {
   return [];
 }
 
-function solveSum({ terms }, target, search) {
-  const constantTerms = terms.filter((term) => term.isConstant);
+function solveSum(sum, target, search) {
+  const constantTerms = sum.terms.filter((term) => term.isConstant);
   if (constantTerms.length === 0) return null;
-  const variablePart = createSum(...terms.filter((term) => !term.isConstant));
-  return solveEquation(variablePart, createDifference(target, createSum(...constantTerms)), search);
+  const difference = createDifference(target, createSum(...constantTerms));
+  return solveEquation(dropConstantTerms(sum), difference, search);
 }
 
 function solveProduct(product, target, search) {
@@ -104,7 +105,7 @@ function solveCall({ name, argument }, target, search) {
   }
   let values = PREIMAGES[name]?.(target);
   if (['sin', 'cos', 'tan'].includes(name)) {
-    if (getDegreeBound(argument, search.variable) !== 1) return null;
+    if (!isLinear(argument, search.variable)) return null;
     values = values.flatMap((angle) => listCoterminalAngles(angle, argument, search));
   }
   return values?.flatMap((value) => solveEquation(argument, value, search)) ?? null;

@@ -1,6 +1,6 @@
 import { divideConstants } from '../../expression/constantArithmetic.js';
 import { createNegation, createProduct } from '../../expression/constructors.js';
-import { convertToNode, isRationalNode } from '../../expression/nodes.js';
+import { convertToNode, isRationalNode, listDistinctNodes } from '../../expression/nodes.js';
 import { computeWithinLimit } from '../../expression/workLimit.js';
 import { factorPolynomial } from '../../polynomial/factorPolynomial.js';
 import {
@@ -8,11 +8,11 @@ import {
   getCoefficients,
   getDegreeBound,
 } from '../../polynomial/getCoefficients.js';
+import { QUADRATIC_LENGTH } from '../../polynomial/polynomial.js';
 import { solveQuadratic } from '../../polynomial/solveQuadratic.js';
 
 const MAX_DEGREE = 12;
 const MAX_WORK = 2000;
-const QUADRATIC_LENGTH = 3;
 
 function listFactors(coefficients) {
   if (coefficients.length <= QUADRATIC_LENGTH || !coefficients.every(isRationalNode)) {
@@ -34,10 +34,10 @@ function solveByFactoring(expression, variable) {
     .filter(({ length }) => length > QUADRATIC_LENGTH)
     .map((factor) => createPolynomial(factor, variable));
   // Without its repeated factors, the cofactor changes sign at each root.
-  const factorsByKey = new Map(unsolvedFactors.map((factor) => [factor.key, factor]));
+  const cofactor = createProduct(...listDistinctNodes(unsolvedFactors));
   return {
     roots: factors.filter(({ length }) => length <= QUADRATIC_LENGTH).flatMap(solveByFormula),
-    cofactor: createProduct(...factorsByKey.values()),
+    cofactor,
   };
 }
 

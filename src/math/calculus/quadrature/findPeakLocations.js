@@ -6,7 +6,7 @@ import { differentiateExpression } from '../differentiation/findDerivative.js';
 import { createSearch, solveEquation } from '../points/solveEquation.js';
 import { isPeriodicCall, listSubexpressions } from '../points/subexpressions.js';
 
-const MAX_GENTLE_EXPONENT = 20;
+const MAX_LOW_DEGREE = 20;
 const MAX_LOCATION_COUNT = 40;
 // A peak is narrow if the function changes by half within this fraction of the peaks' spacing.
 const NARROW_FRACTION = 0.01;
@@ -16,9 +16,9 @@ function listInnerExpressions(node) {
   if (node.type === 'call') return isPeriodicCall(node) ? [] : [node.argument];
   if (node.type !== 'power') return [];
   const { base, exponent } = node;
-  const isGentle =
-    isIntegerNode(exponent) && exponent.value.gt(0) && exponent.value.lte(MAX_GENTLE_EXPONENT);
-  return isGentle ? [] : [base, exponent].filter((child) => !child.isConstant);
+  const isLowDegreePower =
+    isIntegerNode(exponent) && exponent.value.gt(0) && exponent.value.lte(MAX_LOW_DEGREE);
+  return isLowDegreePower ? [] : [base, exponent].filter((child) => !child.isConstant);
 }
 
 function hasNarrowPeak(integrand, locations) {

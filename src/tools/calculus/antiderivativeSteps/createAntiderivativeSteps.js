@@ -1,7 +1,7 @@
 import { ONE } from '../../../math/expression/nodes.js';
 import { createStepWriter } from '../createStepWriter.js';
 import { explainAbsoluteValue } from './absoluteValueSteps.js';
-import { formatSolvedIntegral } from './integralNotation.js';
+import { formatSolvedIntegral, getParameterLetter } from './integralNotation.js';
 import { explainConstantMultiple, explainSum } from './linearitySteps.js';
 import { explainPartialFractions } from './partialFractionSteps.js';
 import {
@@ -11,7 +11,7 @@ import {
   explainTabularParts,
 } from './partsSteps.js';
 import { explainReduction } from './reductionSteps.js';
-import { explainRewrite, explainSimplification } from './rewriteSteps.js';
+import { dropsConstantTerm, explainRewrite, explainSimplification } from './rewriteSteps.js';
 import { scaleRule } from './scaleRule.js';
 import {
   explainInverseSubstitution,
@@ -65,8 +65,10 @@ function explainRule(rule, shared, options) {
   explainedKeys.add(rule.integrand.key);
 }
 
-/** Words the rule record of findAntiderivative. The last step states F(x) + C. */
-export function createAntiderivativeSteps({ variable, antiderivative, rule }, format) {
+/** Words the rule record of findAntiderivative. The last step ends in the antiderivative plus C. */
+export function createAntiderivativeSteps(rule, format) {
+  const { variable, antiderivative } = rule;
+  const constantLetter = getParameterLetter('C', variable);
   const writer = createStepWriter(format);
   const isSimplified = rule.name === 'simplification';
   explainRule(
@@ -74,11 +76,14 @@ export function createAntiderivativeSteps({ variable, antiderivative, rule }, fo
     { writer, explainedKeys: new Set(), statedFormulas: new Set(), usedLetters: [] },
     { isOutermost: true },
   );
-  writer.addStep(
-    isSimplified
-      ? 'Simplify, and add the constant of integration, which absorbs any constant term.'
-      : 'Add the constant of integration.',
-    `F(${writer.formatNode(variable)}) = ${writer.formatNode(antiderivative)} + C`,
-  );
+  if (isSimplified) {
+    writer.addStep(
+      dropsConstantTerm(rule)
+        ? `Simplify. Any constant term becomes part of ${constantLetter}.`
+        : 'Simplify.',
+      `F(${writer.formatNode(variable)}) = ${writer.formatNode(antiderivative)}`,
+    );
+  }
+  writer.appendTerm(constantLetter);
   return writer.steps;
 }

@@ -3,16 +3,16 @@ import { parseExpression } from '../../../math/parser/parseExpression.js';
 import { formatPlainText } from '../../../typesetting/formatPlainText.js';
 import { createAntiderivativeSteps } from './createAntiderivativeSteps.js';
 
-function listStepFormulas(text) {
+function listSteps(text) {
   const {
     expression: integrand,
     variables: [variable],
   } = parseExpression(text);
-  const steps = createAntiderivativeSteps(
-    { integrand, variable, ...findAntiderivative(integrand, variable) },
-    {},
-  );
-  return steps.map((step) => formatPlainText(step.expr));
+  return createAntiderivativeSteps(findAntiderivative(integrand, variable).rule, {});
+}
+
+function listStepFormulas(text) {
+  return listSteps(text).map((step) => formatPlainText(step.expr));
 }
 
 test('a substitution is stated, carried out and undone', () => {
@@ -20,8 +20,7 @@ test('a substitution is stated, carried out and undone', () => {
     'u = x², du = 2x dx',
     '6 ∫ x cos(x²) dx = 3 ∫ cos u du',
     '3 ∫ cos u du = 3 sin u',
-    '6 ∫ x cos(x²) dx = 3 sin(x²)',
-    'F(x) = 3 sin(x²) + C',
+    '6 ∫ x cos(x²) dx = 3 sin(x²) + C',
   ]);
 });
 
@@ -34,8 +33,8 @@ test.each([
   ['e^x/x - e^x/x^2', 'd/dx (1/x · eˣ)'],
   ['x^2/(x - 1)', '∫ (x + 1 + 1/(x − 1)) dx'],
   ['(x + 5)/(x^2 + x - 2)', 'x = 1: 6 = 3B'],
-  ['1/(x^3 + x)', 'A/x + (Bx + C)/(x² + 1)'],
-  ['1/(x^3 + x)', 'A = 1, B = −1, C = 0'],
+  ['1/(x^3 + x)', 'A/x + (Bx + D)/(x² + 1)'],
+  ['1/(x^3 + x)', 'A = 1, B = −1, D = 0'],
   ['1/(x^2 + 2x + 5)', 'x² + 2x + 5 = (x + 1)² + 4'],
   ['1/(x^2 + 4)^2', 'Q = x² + 4, c = 4, n = 2'],
   ['sin(x)^3', 'sin² x = 1 − cos² x'],
@@ -56,4 +55,11 @@ test.each([
   ['1/(2 + cos(t))', 'z = tan(t/2)'],
 ])('the new letters for %s avoid its variable', (text, expectedFormula) => {
   expect(listStepFormulas(text)[0]).toContain(expectedFormula);
+});
+
+test.each([
+  ['x e^(2x)', 'Simplify.'],
+  ['1/(2x + 4)', 'Simplify. Any constant term becomes part of C.'],
+])('the last step for %s reads "%s"', (text, expectedText) => {
+  expect(listSteps(text).pop().text).toBe(expectedText);
 });

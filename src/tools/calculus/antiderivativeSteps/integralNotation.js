@@ -1,4 +1,4 @@
-import { ONE, areEqual } from '../../../math/expression/nodes.js';
+import { ONE, ZERO, areEqual } from '../../../math/expression/nodes.js';
 import { splitConstantFactor } from '../../../math/expression/productParts.js';
 import {
   bracketOperand,
@@ -26,6 +26,7 @@ export function formatIntegral({ integrand, variable }, writer) {
 
 /** Like formatIntegral, with the integrand's constant factor in front of the integral sign. */
 export function formatScaledIntegral({ integrand, variable }, writer) {
+  if (areEqual(integrand, ZERO)) return formatIntegral({ integrand, variable }, writer);
   const [constant, rest] = splitConstantFactor(integrand);
   return `${writer.formatCoefficient(constant)} ${formatIntegral({ integrand: rest, variable }, writer)}`.trim();
 }

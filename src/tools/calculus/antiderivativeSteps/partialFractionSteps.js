@@ -13,9 +13,10 @@ import {
 import { joinFormulas } from '../createStepWriter.js';
 import { formatIntegral, formatScaledIntegral } from './integralNotation.js';
 
-const UNKNOWN_LETTERS = [...'ABCDEGHJKLMNP'];
+// C is the constant of integration, and F the antiderivative.
+const UNKNOWN_LETTERS = [...'ABDEGHJKLMNPR'];
 
-/** Adds to each fraction the `letters` of its unknowns, and its `numerator` such as `Bx + C`. */
+/** Adds to each fraction the `letters` of its unknowns, and its `numerator` such as `Ax + B`. */
 function nameUnknowns({ fractions, variable }, writer) {
   const unusedLetters = UNKNOWN_LETTERS.filter((letter) => letter !== variable.name);
   return fractions.map((fraction) => {

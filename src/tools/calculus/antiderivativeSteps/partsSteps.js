@@ -20,12 +20,12 @@ const PART_LETTERS = [
 ];
 
 /** True if v needs no steps of its own: a table integral, at most of a linear function. */
-function isEvident(rule) {
+function needsNoSteps(rule) {
   const isLinearSubstitution =
     rule.name === 'substitution' && rule.derivative.isConstant && !rule.completedSquare;
-  const isTransparent =
+  const isWrapperRule =
     isLinearSubstitution || ['simplification', 'constantMultiple'].includes(rule.name);
-  return isTransparent ? isEvident(rule.children[0]) : isImmediate(rule);
+  return isWrapperRule ? needsNoSteps(rule.children[0]) : isImmediate(rule);
 }
 
 function listVariableNames({ variable, children }) {
@@ -34,7 +34,7 @@ function listVariableNames({ variable, children }) {
 
 /** Avoids the letters of the substitutions around the integral, and of those that find v. */
 function selectPartLetters(dvRule, usedLetters) {
-  const takenLetters = isEvident(dvRule)
+  const takenLetters = needsNoSteps(dvRule)
     ? usedLetters
     : [...usedLetters, ...listVariableNames(dvRule)];
   return PART_LETTERS.find((pair) => !pair.some((letter) => takenLetters.includes(letter)));
@@ -64,7 +64,7 @@ function explainRound(round, context, { variable, text, isFormulaShown }) {
     ]),
   );
 
-  if (isEvident(dvRule)) {
+  if (needsNoSteps(dvRule)) {
     writer.addStep(text, ...choiceLines, derivedLine);
     writer.addStep('Put the parts into the formula.', appliedLine);
   } else {

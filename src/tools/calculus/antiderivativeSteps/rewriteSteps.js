@@ -1,3 +1,5 @@
+import { compareFunctionsAt } from '../../../math/calculus/compareFunctions.js';
+import { GENERIC_VALUES } from '../../../math/calculus/points/listSampleValues.js';
 import { areEqual } from '../../../math/expression/nodes.js';
 import { joinEqualities } from '../../../typesetting/latex/latexHelpers.js';
 import { formatScaledIntegral, formatSolvedIntegral } from './integralNotation.js';
@@ -48,7 +50,17 @@ export function explainRewrite(rule, { writer, explainPart, subject = rule }) {
   explainPart(child, { subject });
 }
 
+/** False if the simplification `rule` keeps the value of its child's antiderivative. */
+export function dropsConstantTerm({ antiderivative, children: [child] }) {
+  for (const x of GENERIC_VALUES) {
+    const relation = compareFunctionsAt(antiderivative, child.antiderivative, x);
+    if (relation !== 'unknown') return relation === 'different';
+  }
+  return true;
+}
+
 export function explainSimplification(rule, { writer, explainPart }) {
   explainPart(rule.children[0]);
-  writer.addStep('Simplify, and leave out any constant term.', formatSolvedIntegral(rule, writer));
+  const text = dropsConstantTerm(rule) ? 'Simplify, and leave out any constant term.' : 'Simplify.';
+  writer.addStep(text, formatSolvedIntegral(rule, writer));
 }

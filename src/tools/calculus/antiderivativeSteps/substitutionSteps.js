@@ -19,6 +19,7 @@ const PURPOSE_TEXTS = {
   logarithm: 'Substitute for the logarithm.',
 };
 
+const SUBSTITUTION_TEXT = 'Integrate by substitution.';
 const REWRITE_TEXT = 'Write the integral in the new variable.';
 
 /** Writes `du = 2x dx`. */
@@ -94,10 +95,10 @@ export function explainSubstitution(rule, context) {
   ];
   if (!isOutermost && isImmediate(child)) {
     const result = formatSolvedIntegral(rule, writer, formatScaledIntegral(child, writer));
-    writer.addStep('Integrate by substitution.', ...lines, result);
+    writer.addStep(SUBSTITUTION_TEXT, ...lines, result);
     return;
   }
-  writer.addStep('Use a substitution.', ...lines);
+  writer.addStep(SUBSTITUTION_TEXT, ...lines);
   explainNewIntegral(rule, context);
   explainBackSubstitution(rule, context);
 }

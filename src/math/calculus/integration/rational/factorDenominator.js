@@ -11,9 +11,8 @@ import {
 import { compareFactors } from '../../../expression/ordering.js';
 import { factorPolynomial } from '../../../polynomial/factorPolynomial.js';
 import { createPolynomial, getCoefficients } from '../../../polynomial/getCoefficients.js';
+import { QUADRATIC_LENGTH } from '../../../polynomial/polynomial.js';
 import { splitOverReals } from './splitOverReals.js';
-
-export const QUADRATIC_LENGTH = 3;
 
 const getLeadingCoefficient = (coefficients) => coefficients[coefficients.length - 1];
 

@@ -1,5 +1,6 @@
 import { areEqual, collectNodes, convertToNode, getFactors } from '../../../expression/nodes.js';
 import { isDivisor } from '../../../expression/productParts.js';
+import { getRationalGcd } from '../../../numbers/getRationalGcd.js';
 import { expandAngle, getAngleMultiple } from '../../../simplification/expandAngles.js';
 import { dropConstantTerms, multiplyTerms } from '../../../simplification/monomials.js';
 import { isTrigonometricCall } from '../../../simplification/trigonometricFunctions.js';
@@ -20,7 +21,7 @@ export function applyCommonAngle(integrand, search) {
   const referenceAngle = divisor?.base.argument ?? dropConstantTerms(calls[0].argument);
   const multiples = calls.map(({ argument }) => getAngleMultiple(argument, referenceAngle));
   if (multiples.includes(null)) return null;
-  const unit = multiples.reduce((divisor, multiple) => divisor.gcd(multiple));
+  const unit = getRationalGcd(multiples);
   const unitAngle = multiplyTerms(referenceAngle, convertToNode(unit));
 
   const identities = calls

@@ -1,16 +1,14 @@
 import { createPower, createProduct } from '../../../expression/constructors.js';
-import { ZERO, getFactors, isExponential } from '../../../expression/nodes.js';
+import { ZERO, getFactors } from '../../../expression/nodes.js';
 import { getCoefficients } from '../../../polynomial/getCoefficients.js';
-import { isExponentialOrSinusoid } from '../integrandShapes.js';
+import { isLinearExponential } from '../integrandShapes.js';
 import { integrateRewritten } from '../ruleRecords.js';
 
 /** Joins exponentials with different bases: 2^x · 3^(2x) is 18^x. */
 export function applyExponentLaws(integrand, search) {
   const { variable } = search;
-  const isLinearExponential = (factor) =>
-    isExponential(factor) && isExponentialOrSinusoid(factor, variable);
   const factors = getFactors(integrand);
-  const exponentials = factors.filter(isLinearExponential);
+  const exponentials = factors.filter((factor) => isLinearExponential(factor, variable));
   if (exponentials.length < 2) return null;
 
   const multiplyBases = (degree) =>

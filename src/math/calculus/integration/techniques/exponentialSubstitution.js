@@ -6,25 +6,19 @@ import {
   createQuotient,
 } from '../../../expression/constructors.js';
 import { createCall } from '../../../expression/functionCalls.js';
-import {
-  ZERO,
-  collectNodes,
-  hasNegativeCoefficient,
-  isExponential,
-  isRationalNode,
-} from '../../../expression/nodes.js';
+import { collectNodes, hasNegativeCoefficient, isRationalNode } from '../../../expression/nodes.js';
+import { getRationalGcd } from '../../../numbers/getRationalGcd.js';
 import { differentiateExpression } from '../../differentiation/findDerivative.js';
-import { isExponentialOrSinusoid, isFunctionOf } from '../integrandShapes.js';
+import { isFunctionOf, isLinearExponential } from '../integrandShapes.js';
 import { integrateByInverse } from '../substitution/integrateByInverse.js';
 
 /** Substitutes u = e^(kx), where every exponential in the integrand is an integer power of it. */
 export function applyExponentialSubstitution(integrand, search) {
   const { variable } = search;
-  const isLinearExponential = (node) =>
-    isExponential(node) && isExponentialOrSinusoid(node, variable);
-  if (!isFunctionOf(integrand, isLinearExponential)) return null;
+  const isCandidate = (node) => isLinearExponential(node, variable);
+  if (!isFunctionOf(integrand, isCandidate)) return null;
 
-  const exponentials = collectNodes(integrand, isLinearExponential);
+  const exponentials = collectNodes(integrand, isCandidate);
   const getSlope = ({ exponent }) => differentiateExpression(exponent, variable);
   const getRate = (node) => createProduct(getSlope(node), createCall('ln', node.base));
   const [reference] = [...exponentials].sort((left, right) =>
@@ -33,7 +27,7 @@ export function applyExponentialSubstitution(integrand, search) {
   const ratios = exponentials.map((node) => createQuotient(getRate(node), getRate(reference)));
   if (!ratios.every(isRationalNode)) return null;
 
-  const unit = ratios.reduce((divisor, { value }) => divisor.gcd(value), ZERO.value);
+  const unit = getRationalGcd(ratios.map(({ value }) => value));
   const hasBothSigns = ratios.some(hasNegativeCoefficient);
   const slope = hasBothSigns ? createAbsoluteValue(getSlope(reference)) : getSlope(reference);
   const definition = createPower(reference.base, createProduct(unit, slope, variable));

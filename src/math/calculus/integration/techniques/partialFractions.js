@@ -6,13 +6,10 @@ import {
 } from '../../../expression/constructors.js';
 import { ONE, areEqual } from '../../../expression/nodes.js';
 import { createPolynomial, getCoefficients } from '../../../polynomial/getCoefficients.js';
+import { QUADRATIC_LENGTH } from '../../../polynomial/polynomial.js';
 import { combineFractions } from '../../../simplification/combineFractions.js';
 import { decomposeFraction } from '../rational/decomposeFraction.js';
-import {
-  QUADRATIC_LENGTH,
-  factorDenominator,
-  multiplyFactors,
-} from '../rational/factorDenominator.js';
+import { factorDenominator, multiplyFactors } from '../rational/factorDenominator.js';
 import { matchRationalFunction } from '../rational/matchRationalFunction.js';
 import { integrateRewritten } from '../ruleRecords.js';
 

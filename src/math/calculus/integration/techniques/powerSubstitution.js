@@ -1,6 +1,5 @@
 import { createPower, createProduct, createQuotient } from '../../../expression/constructors.js';
 import {
-  ZERO,
   areEqual,
   getBase,
   getChildren,
@@ -8,6 +7,7 @@ import {
   getFactors,
   isRationalNode,
 } from '../../../expression/nodes.js';
+import { getRationalGcd } from '../../../numbers/getRationalGcd.js';
 import { combineFractions } from '../../../simplification/combineFractions.js';
 import { differentiateExpression } from '../../differentiation/findDerivative.js';
 import { integrateSubstituted } from '../ruleRecords.js';
@@ -29,7 +29,7 @@ export function applyPowerSubstitution(integrand, search) {
   );
   const exponents = listExponents(scaled, variable);
   if (!exponents.every(isRationalNode)) return null;
-  const exponent = exponents.reduce((divisor, { value }) => divisor.gcd(value), ZERO.value);
+  const exponent = getRationalGcd(exponents.map(({ value }) => value));
   if (exponent.n <= 1n) return null;
 
   const newVariable = search.createVariable();

@@ -11,6 +11,7 @@ import {
   isCallTo,
   isExponential,
   isRoot,
+  listDistinctNodes,
 } from '../../../expression/nodes.js';
 import { partitionFactors, splitConstantFactor } from '../../../expression/productParts.js';
 import { getDegreeBound } from '../../../polynomial/getCoefficients.js';
@@ -39,10 +40,7 @@ function listDefinitions(integrand) {
   const usable = definitions.filter(
     (node) => !node.isConstant && node.type !== 'symbol' && !isCallTo(node, 'abs'),
   );
-  return [...new Map(usable.map((node) => [node.key, node])).values()].slice(
-    0,
-    MAX_CANDIDATE_COUNT,
-  );
+  return listDistinctNodes(usable).slice(0, MAX_CANDIDATE_COUNT);
 }
 
 /** True if multiplying out `node` leaves only powers of `variable`. */
