@@ -41,3 +41,10 @@ test('a toast stays above the keypad', async ({ app, page }) => {
     expect(y + height).toBeLessThan(keypadBox.y);
   }).toPass();
 });
+
+test('the sheet opens and closes with Reduce Motion on', async ({ app, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openExamplesSheet(app);
+  await app.tapButton('Close');
+  await expect(app.getButton('Close')).toBeHidden();
+});

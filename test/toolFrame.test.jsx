@@ -86,6 +86,17 @@ test('closing the system keyboard ends editing only on Android', async () => {
   expect(screen.queryByLabelText('Keypad') === null).toBe(Platform.OS === 'android');
 });
 
+test.each([
+  ['7', 1],
+  ['Examples', 0],
+])('a touch on %s that is not released plays %i haptics', async (label, expectedCount) => {
+  const { haptics } = await openTool('factor');
+  focusField('a');
+  haptics.playImpact.mockClear();
+  fireEvent(screen.getByLabelText(label), 'pressIn');
+  expect(haptics.playImpact).toHaveBeenCalledTimes(expectedCount);
+});
+
 test('Delete repeats while it is held', async () => {
   await openTool('factor');
   await fillFields({ a: '123456' }, 0);

@@ -1,3 +1,5 @@
+import { pasteValues } from '../support/clipboardActions.js';
+
 async function openForm(app, ...optionNames) {
   await app.openTool('sequence');
   for (const name of optionNames) await app.selectOption(name);
@@ -28,6 +30,11 @@ export const scenes = {
   async listKeypad(app) {
     await openForm(app, 'Custom');
     await app.typeOnKeypad('Terms', '2,-3,1/2,7');
+  },
+  async longList(app) {
+    await openForm(app, 'Custom');
+    await pasteValues(app, Array.from({ length: 10_000 }, (_, index) => index + 1).join(', '));
+    await app.tapButton('Edit terms');
   },
   async standardSums(app) {
     await openForm(app, 'Custom', 'Formula');

@@ -17,7 +17,7 @@ const BASE_COLORS = {
     staleText: '#625e59',
     staleBackground: '#ebe8e4',
     gridLine: '#f3e9db',
-    plotLabelBackground: '#ffffffd9',
+    plotLabelBackground: '#ffffffc7',
     backdrop: '#231a0d73',
   },
   dark: {
@@ -38,7 +38,7 @@ const BASE_COLORS = {
     staleText: '#b5b0a9',
     staleBackground: '#2b2926',
     gridLine: '#332a1e',
-    plotLabelBackground: '#262017d9',
+    plotLabelBackground: '#262017c7',
     backdrop: '#000000a6',
   },
 };

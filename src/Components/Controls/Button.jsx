@@ -31,6 +31,8 @@ export function Button({ label, icon, tone = 'neutral', maxFontScale, ...pressab
 
 const styles = StyleSheet.create({
   face: {
+    // In Yoga, a growing face makes a centered button as tall as its parent.
+    flexGrow: 0,
     minHeight: SIZES.controlHeight - PRESS_DEPTHS.button,
     flexDirection: 'row',
     alignItems: 'center',

@@ -34,7 +34,7 @@ export function ChipRow({ label, isScrollable = false, scrollViewRef, onScroll, 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACING.xs + SPACING.xxs },
-  wrapping: { flexWrap: 'wrap' },
+  wrapping: { maxWidth: '100%', flexWrap: 'wrap' },
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   scrollContent: { paddingHorizontal: SPACING.lg },
 });

@@ -3,12 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/Components/Controls/AppText';
 import { FlatPressable } from '@/Components/Controls/FlatPressable';
 import { useColors } from '@/hooks/useColors';
-import { PRESS_DEPTHS, RADII, SIZES, SPACING } from '@/theme/dimensions';
+import { useContentWidth } from '@/hooks/useContentWidth';
+import { CARD_INSET, PRESS_DEPTHS, RADII, SIZES, SPACING } from '@/theme/dimensions';
 
 /** `options` is a list of `{ value, label }`, and `label` is the group's accessible name. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const colors = useColors();
   const selectedStyle = { backgroundColor: colors.cardBackground, borderColor: colors.border };
+  // Segments that would be narrower than a touch target make two even rows.
+  const trackWidth = useContentWidth() - CARD_INSET - 2 * SPACING.xs;
+  const fitsOneRow = options.length * SIZES.touchTarget <= trackWidth;
+  const minWidth = fitsOneRow
+    ? SIZES.touchTarget
+    : Math.floor(trackWidth / Math.ceil(options.length / 2));
 
   return (
     <View
@@ -25,7 +32,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             aria-checked={isSelected}
             aria-label={option.label}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, { minWidth }]}
           >
             <View style={[styles.segment, isSelected && selectedStyle]}>
               <AppText variant="chip" color={isSelected ? 'accent' : 'textSecondary'}>
@@ -46,7 +53,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.control,
   },
-  touchTarget: { flexGrow: 1, minHeight: SIZES.touchTarget, paddingVertical: SPACING.xs },
+  touchTarget: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
+    paddingVertical: SPACING.xs,
+  },
   segment: {
     minHeight: SIZES.chipHeight,
     alignItems: 'center',

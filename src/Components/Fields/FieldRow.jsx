@@ -11,7 +11,7 @@ const MIN_PADDED_WIDTH = 105;
 
 /**
  * Fields of equal width, with their messages underneath. `fields` holds the props of each Field.
- * `leading` and `trailing` join the row. With large text, the row wraps.
+ * `leading` and `trailing` join the row. With large text, the row wraps beside `leading`.
  */
 export function FieldRow({ fields, leading, trailing }) {
   const fontScale = useFontScale();
@@ -25,10 +25,12 @@ export function FieldRow({ fields, leading, trailing }) {
     <View style={styles.container}>
       <View style={styles.row}>
         {leading}
-        {fields.map((field) => (
-          <Field key={field.name} style={fieldStyle} {...field} />
-        ))}
-        {trailing}
+        <View style={[styles.row, styles.wrapping]}>
+          {fields.map((field) => (
+            <Field key={field.name} style={fieldStyle} {...field} />
+          ))}
+          {trailing}
+        </View>
       </View>
       {fields.map(({ name, label }) => (
         <FieldMessage key={name} name={name} label={fields.length > 1 ? label : undefined} />
@@ -39,6 +41,7 @@ export function FieldRow({ fields, leading, trailing }) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  wrapping: { flex: 1, flexWrap: 'wrap' },
   compactField: { paddingLeft: SPACING.sm, paddingRight: SPACING.xs },
 });

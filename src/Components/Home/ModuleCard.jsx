@@ -4,15 +4,14 @@ import { AppText } from '@/Components/Controls/AppText';
 import { RaisedPressable } from '@/Components/Controls/RaisedPressable';
 import { ModuleArt } from '@/Components/Home/ModuleArt';
 import { useColors } from '@/hooks/useColors';
-import { useFontScale } from '@/hooks/useFontScale';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { BORDER_WIDTHS, PRESS_DEPTHS, RADII, SPACING } from '@/theme/dimensions';
 
 const BANNER_RADIUS = RADII.moduleCard - BORDER_WIDTHS.outline;
-const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
 export function ModuleCard({ module, onPress }) {
   const colors = useColors();
-  const hasTwoColumns = useFontScale() <= MAX_TWO_COLUMN_FONT_SCALE;
+  const hasTwoColumns = !useHasLargeText();
 
   return (
     <RaisedPressable

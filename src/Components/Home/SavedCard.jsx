@@ -6,6 +6,7 @@ import { CardHeading } from '@/Components/Home/CardHeading';
 import { ResultSummary } from '@/Components/Saved/ResultSummary';
 import { useSavedState } from '@/hooks/useAppContext';
 import { useColors } from '@/hooks/useColors';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { BORDER_WIDTHS, PRESS_DEPTHS, RADII, SPACING } from '@/theme/dimensions';
 
 const PREVIEW_COUNT = 2;
@@ -21,6 +22,7 @@ function describeContents({ status, calculations }) {
 export function SavedCard({ onPress }) {
   const colors = useColors();
   const savedState = useSavedState();
+  const hasTwoColumns = !useHasLargeText();
   const subtitle = describeContents(savedState);
 
   return (
@@ -33,11 +35,19 @@ export function SavedCard({ onPress }) {
     >
       <CardHeading badge={BADGE} title="Saved" subtitle={subtitle} />
       {savedState.calculations.slice(0, PREVIEW_COUNT).map((calculation) => (
-        <View key={calculation.id} style={[styles.preview, { borderColor: colors.border }]}>
-          <AppText variant="caption" color="textSecondary" numberOfLines={1} style={styles.title}>
+        <View
+          key={calculation.id}
+          style={[styles.preview, hasTwoColumns && styles.columns, { borderColor: colors.border }]}
+        >
+          <AppText
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            style={hasTwoColumns && styles.title}
+          >
             {calculation.title}
           </AppText>
-          <ResultSummary calculation={calculation} style={styles.summary} />
+          <ResultSummary calculation={calculation} style={hasTwoColumns && styles.summary} />
         </View>
       ))}
     </RaisedPressable>
@@ -46,13 +56,8 @@ export function SavedCard({ onPress }) {
 
 const styles = StyleSheet.create({
   face: { gap: SPACING.sm, padding: SPACING.md },
-  preview: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingTop: SPACING.sm,
-    borderTopWidth: BORDER_WIDTHS.divider,
-  },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  preview: { paddingTop: SPACING.sm, borderTopWidth: BORDER_WIDTHS.divider },
   title: { flex: 1 },
   summary: { maxWidth: '55%' },
 });

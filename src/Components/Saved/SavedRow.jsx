@@ -13,6 +13,7 @@ import { formatSavedDate } from '@/Components/Saved/formatSavedDate';
 import { ResultSummary } from '@/Components/Saved/ResultSummary';
 import { useServices } from '@/hooks/useAppContext';
 import { useColors } from '@/hooks/useColors';
+import { useHasLargeText } from '@/hooks/useFontScale';
 import { RADII, SPACING } from '@/theme/dimensions';
 
 const ACCESSIBILITY_ACTIONS = [
@@ -33,6 +34,36 @@ function DeleteAction({ title, onPress }) {
         Delete
       </AppText>
     </FlatPressable>
+  );
+}
+
+/** Large text takes the room of the badge, wraps, and has the date on its own line. */
+function RowContent({ calculation, tool, dateText }) {
+  const isCompact = !useHasLargeText();
+  const lineCount = isCompact ? 1 : 2;
+  return (
+    <>
+      {isCompact && (
+        <ThemeProvider moduleId={tool.moduleId}>
+          <IconBadge {...tool.badge} />
+        </ThemeProvider>
+      )}
+      <View style={styles.flexible}>
+        <View style={isCompact && styles.titleLine}>
+          <AppText
+            variant="cardTitle"
+            numberOfLines={lineCount}
+            style={isCompact && styles.flexible}
+          >
+            {calculation.title}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {dateText}
+          </AppText>
+        </View>
+        <ResultSummary calculation={calculation} color="textSecondary" numberOfLines={lineCount} />
+      </View>
+    </>
   );
 }
 
@@ -75,20 +106,7 @@ export const SavedRow = memo(function SavedRow({ calculation, onAction }) {
         style={styles.row}
         faceStyle={styles.face}
       >
-        <ThemeProvider moduleId={tool.moduleId}>
-          <IconBadge {...tool.badge} />
-        </ThemeProvider>
-        <View style={styles.flexible}>
-          <View style={styles.titleLine}>
-            <AppText variant="cardTitle" numberOfLines={1} style={styles.flexible}>
-              {title}
-            </AppText>
-            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1}>
-              {dateText}
-            </AppText>
-          </View>
-          <ResultSummary calculation={calculation} color="textSecondary" />
-        </View>
+        <RowContent calculation={calculation} tool={tool} dateText={dateText} />
       </RaisedPressable>
     </Swipeable>
   );

@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   answer: {
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     paddingVertical: SPACING.xxs,
   },
 });
