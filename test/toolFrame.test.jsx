@@ -149,6 +149,13 @@ test('Clear can be undone', async () => {
   expect(screen.getByLabelText('a')).toHaveDisplayValue('42');
 });
 
+test('Clear offers no Undo if only a tab was changed', async () => {
+  await openTool('factor');
+  await pressControl('Expression');
+  await pressControl('Clear');
+  expect(screen.queryByLabelText('Undo')).toBeNull();
+});
+
 test('an example from the sheet fills the inputs', async () => {
   await openTool('factor');
   await pressControl('Examples');

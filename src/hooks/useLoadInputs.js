@@ -2,7 +2,13 @@ import { useCallback } from 'react';
 
 import { useStores } from '@/hooks/useAppContext';
 import { showToast } from '@/services/toasts';
-import { getToolStore } from '@/stores/toolStore';
+import { getClearedInputs, getToolStore } from '@/stores/toolStore';
+
+/** A change of tab is an edit too, but it leaves nothing to lose. */
+function hasUnsavedText(toolId, { inputs, hasEdits, savedSource }) {
+  if (!hasEdits || inputs === savedSource?.inputs) return false;
+  return JSON.stringify(inputs) !== JSON.stringify(getClearedInputs(toolId, inputs));
+}
 
 /**
  * Returns `loadInputs(toolId, inputs, { savedId, undoMessage })`. If that replaces text which the
@@ -17,8 +23,7 @@ export function useLoadInputs() {
       const previousState = toolStore.getState();
       previousState.loadInputs(inputs, savedId);
 
-      const isSaved = previousState.inputs === previousState.savedSource?.inputs;
-      if (previousState.hasEdits && !isSaved) {
+      if (hasUnsavedText(toolId, previousState)) {
         const restoreState = () => toolStore.setState(previousState);
         showToast('info', undoMessage, { label: 'Undo', onPress: restoreState });
       }

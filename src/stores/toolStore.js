@@ -1,7 +1,7 @@
 import { createStore } from 'zustand';
 
 import { getInputAtPath, setInputAtPath } from '@/tools/shared/inputPaths';
-import { FORM_ERROR_KEY, applyDefaultInputs, runTool } from '@/tools/toolRegistry';
+import { FORM_ERROR_KEY, applyDefaultInputs, getTool, runTool } from '@/tools/toolRegistry';
 
 const INTERNAL_ERROR_OUTCOME = {
   status: 'invalid',
@@ -17,6 +17,12 @@ function runToolSafely(toolId, inputs, settings) {
     console.error(error);
     return INTERNAL_ERROR_OUTCOME;
   }
+}
+
+/** Returns `inputs` as Clear leaves them: the defaults, and the choices that the tool keeps. */
+export function getClearedInputs(toolId, inputs) {
+  const keptEntries = getTool(toolId).inputsKeptOnClear.map((name) => [name, inputs[name]]);
+  return applyDefaultInputs(toolId, Object.fromEntries(keptEntries));
 }
 
 function createToolStore(toolId, settingsStore) {

@@ -3,7 +3,7 @@ import { IconButton } from '@/Components/Controls/IconButton';
 import { ScreenHeader } from '@/Components/Controls/ScreenHeader';
 import { useLoadInputs } from '@/hooks/useLoadInputs';
 import { useToolContext } from '@/hooks/useToolContext';
-import { getTool } from '@/tools/toolRegistry';
+import { getClearedInputs } from '@/stores/toolStore';
 
 export function ToolHeader({ onExamplesPress }) {
   const { toolId, toolStore, editorStore } = useToolContext();
@@ -11,9 +11,8 @@ export function ToolHeader({ onExamplesPress }) {
 
   function clearInputs() {
     const { inputs } = toolStore.getState();
-    const keptEntries = getTool(toolId).inputsKeptOnClear.map((name) => [name, inputs[name]]);
     editorStore.getState().stopEditing();
-    loadInputs(toolId, Object.fromEntries(keptEntries), { undoMessage: 'Cleared' });
+    loadInputs(toolId, getClearedInputs(toolId, inputs), { undoMessage: 'Cleared' });
   }
 
   return (
