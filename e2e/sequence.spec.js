@@ -26,8 +26,9 @@ test('edits a long list one part at a time', async ({ app }) => {
   await pasteValues(app, LONG_LIST);
   await app.tapButton('Edit terms');
   await app.tapButton('Next part');
+  await app.tapButton('Minus');
 
-  await expect(app.getField('Terms')).toHaveValue(/^323, 324, .* 623,$/);
+  await expect(app.getField('Terms')).toHaveValue(/^−323, 324, .* 623,$/);
 });
 
 test('names the index of an undefined term', async ({ app, page }) => {

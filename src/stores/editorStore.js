@@ -3,7 +3,8 @@ import { createStore } from 'zustand';
 /**
  * Which field of a tool screen is being edited, and with which keypad `layout`. The layout 'system'
  * is the system keyboard. Each mounted field registers a handle with `focusInput`, `blurInput`,
- * `selectAllText`, `applyEdit` and `containerRef`, so that a key reaches it without a render.
+ * `selectRange`, `selectAllText`, `applyEdit` and `containerRef`, so that a key reaches it without
+ * a render.
  */
 export function createEditorStore() {
   const handlesByName = new Map();

@@ -57,6 +57,7 @@ export function useFieldEditing({ name, keypad, variable, slice, onPasteText }) 
         editorStore.getState().startEditing(optionsRef.current.field);
         inputRef.current?.focus();
       },
+      selectRange,
       selectAllText: () => selectRange(0, getText().length),
       applyEdit(edit) {
         const edited = applyTextEdit(getText(), selectionRef.current, edit);

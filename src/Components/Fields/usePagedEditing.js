@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { findNextPage, findPreviousPage } from '@/Components/Fields/textPages';
 import { useEditorState, useToolContext, useToolState } from '@/hooks/useToolContext';
@@ -13,6 +13,10 @@ export function usePagedEditing(field) {
       page !== null && page.prefixLength + page.suffixLength > inputs[field.name].length,
   );
   if (page && (!isActive || isPageOutOfRange)) setPage(null);
+
+  useEffect(() => {
+    if (page) editorStore.getState().getActiveHandle()?.selectRange(0, 0);
+  }, [editorStore, page]);
 
   const getText = () => toolStore.getState().inputs[field.name];
   return {
