@@ -10,7 +10,8 @@ const VIEWPORTS = {
   tall: { width: 390, height: 2000 },
 };
 const RESULT_DELAY_MS = 700;
-const RESIZE_DELAY_MS = 400;
+const RESIZE_DELAY_MS = 600;
+const THEME_DELAY_MS = 250;
 
 for (const { name, showScene } of await loadScenes()) {
   test(name, async ({ app, page }) => {
@@ -18,9 +19,10 @@ for (const { name, showScene } of await loadScenes()) {
     await page.waitForTimeout(RESULT_DELAY_MS);
     for (const [sizeName, viewport] of Object.entries(VIEWPORTS)) {
       await page.setViewportSize(viewport);
+      await page.waitForTimeout(RESIZE_DELAY_MS);
       for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(RESIZE_DELAY_MS);
+        await page.waitForTimeout(THEME_DELAY_MS);
         const path = `screenshots/${name}-${sizeName}-${colorScheme}.png`;
         await page.screenshot({ path, caret: 'initial' });
       }

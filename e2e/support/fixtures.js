@@ -2,6 +2,9 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { AppDriver } from './AppDriver.js';
 
+/** What libraries log only in a development bundle. */
+const DEVELOPMENT_NOTICE_PATTERN = /deprecated|Reduced motion setting is enabled/;
+
 /** Adds the `app` fixture, which fails a test on a console warning or an outside request. */
 export const test = baseTest.extend({
   async app({ page, baseURL }, provideFixture) {
@@ -19,10 +22,8 @@ export const test = baseTest.extend({
     if (process.env.APP_URL) await page.routeWebSocket('**', () => {});
 
     await provideFixture(new AppDriver(page));
-    // A development bundle also logs the deprecation notices of libraries.
-    expect(problems.filter((text) => !(process.env.APP_URL && /deprecated/.test(text)))).toEqual(
-      [],
-    );
+    const isExpected = (text) => process.env.APP_URL && DEVELOPMENT_NOTICE_PATTERN.test(text);
+    expect(problems.filter((text) => !isExpected(text))).toEqual([]);
   },
 });
 
