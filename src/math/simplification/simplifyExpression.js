@@ -118,7 +118,7 @@ function selectSimplestForm(node) {
   const factored = normalizeSign(combineFractions(termwise));
   const candidates = [distributeFactoredForm(factored), factored].map(simplifyFunctionQuotients);
   return isCompoundFraction(termwise)
-    ? selectSimplest(...candidates, extractCommonFactors(termwise))
+    ? selectSimplest(normalizeSign(extractCommonFactors(termwise)), ...candidates)
     : selectSimplest(termwise, ...candidates);
 }
 

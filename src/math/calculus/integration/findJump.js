@@ -4,9 +4,9 @@ import { computeWithinLimit } from '../../expression/workLimit.js';
 import { findLimit } from '../limits/findLimit.js';
 import { findViolatedCondition } from '../points/domainChecks.js';
 import { findBreakpoints } from '../points/findBreakpoints.js';
-import { createNumericInterval } from '../points/points.js';
+import { REAL_LINE } from '../points/points.js';
+import { findLinearAngle, getPeriodInterval } from '../points/subexpressions.js';
 
-const SEARCH_INTERVAL = createNumericInterval(-10, 10);
 const MAX_TESTED_POINT_COUNT = 4;
 const MAX_WORK = 3000;
 
@@ -22,7 +22,9 @@ function hasUnequalLimits(expression, point) {
 export function findJump(antiderivative, { typedExpression, variable }) {
   return computeWithinLimit(MAX_WORK, () => {
     const conditions = collectDomainConditions(typedExpression);
-    const { points } = findBreakpoints(antiderivative, variable, SEARCH_INTERVAL);
+    const angle = findLinearAngle(antiderivative, variable);
+    const interval = angle ? getPeriodInterval(angle) : REAL_LINE;
+    const { points } = findBreakpoints(antiderivative, variable, interval);
     return points
       .filter(({ node }) => node)
       .sort(

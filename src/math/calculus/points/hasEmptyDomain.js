@@ -1,27 +1,22 @@
-import { compileExpression } from '../../expression/compileExpression.js';
 import { estimateAt } from '../../expression/estimateConstant.js';
 import { areEqual } from '../../expression/nodes.js';
 import { collectDomainConditions } from '../../expression/transform.js';
 import { computeWithinLimit } from '../../expression/workLimit.js';
-import { isFunctionOf, isLinear } from '../integration/integrandShapes.js';
+import { isFunctionOf } from '../integration/integrandShapes.js';
 import { isAlwaysViolated, isUndefinedAround } from './domainChecks.js';
 import { findBreakpoints } from './findBreakpoints.js';
 import { GENERIC_VALUES } from './listSampleValues.js';
-import { REAL_LINE, createNumericInterval, getInteriorValue, splitInterval } from './points.js';
-import { isPeriodicCall, listSubexpressions } from './subexpressions.js';
+import { REAL_LINE, getInteriorValue, splitInterval } from './points.js';
+import { findLinearAngle, getPeriodInterval, isPeriodicCall } from './subexpressions.js';
 
 const MAX_WORK = 4000;
 const MAX_RELATIVE_ERROR = 1e-3;
 
-/** Returns one period of a function of a single linear angle, and otherwise the real line. */
+/** A function of a single linear angle is periodic, so it needs no search of the real line. */
 function selectSearchInterval(expression, variable) {
-  const [call] = listSubexpressions(expression).filter(isPeriodicCall);
-  const hasSameAngle = (node) => isPeriodicCall(node) && areEqual(node.argument, call.argument);
-  if (!call || !isLinear(call.argument, variable) || !isFunctionOf(expression, hasSameAngle)) {
-    return REAL_LINE;
-  }
-  const evaluateAngle = compileExpression(call.argument);
-  return createNumericInterval(0, (2 * Math.PI) / Math.abs(evaluateAngle(1) - evaluateAngle(0)));
+  const angle = findLinearAngle(expression, variable);
+  const isCallOfAngle = (node) => isPeriodicCall(node) && areEqual(node.argument, angle);
+  return angle && isFunctionOf(expression, isCallOfAngle) ? getPeriodInterval(angle) : REAL_LINE;
 }
 
 function isUndefinedOnEveryPiece(expression, variable) {
