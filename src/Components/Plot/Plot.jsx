@@ -43,7 +43,7 @@ function useRegionFeatures(findFeatures, { xMin, xMax }) {
  *   domain. Poles and jumps are detected; `breakpoints` lists more x values to break the line at.
  *   A periodic curve can also give the `cycle` that sampleCurve describes.
  * - `points`: `[{ x, y, color, latex? }]`. A tap on a marker shows its `latex`.
- * - `asymptotes`: `[{ x, color }]` for vertical and `[{ y, color }]` for horizontal dashed lines
+ * - `asymptotes`: dashed lines, each `{ x, color }`, `{ y, color }` or `{ slope, intercept, color }`
  * - `areas`: `[{ evaluate, from, to, color }]`, shaded to the x-axis. Both bounds lie in `viewport`.
  * - `hasEqualScales`: widens one range, so that angles are true
  * - `xTickUnit`: 'number', 'pi' or 'degree'

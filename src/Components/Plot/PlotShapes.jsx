@@ -28,7 +28,9 @@ const MARKER_PROPS = { testID: 'plot-markers', formatPath: formatMarkerPath, str
 function groupByColor(shapes) {
   return [...new Set(shapes.map(({ color }) => color))].map((color) => [
     color,
-    shapes.filter((shape) => shape.color === color).map(({ x, y }) => ({ x, y })),
+    shapes
+      .filter((shape) => shape.color === color)
+      .map(({ x, y, slope, intercept }) => ({ x, y, slope, intercept })),
   ]);
 }
 
