@@ -5,6 +5,7 @@ import { normalizeSigns } from '../../math/parser/normalizeText.js';
 import { removeOperator } from './removeOperator.js';
 
 const INFINITY_PATTERN = /^([+-]?) *(∞|inf|infinity|oo)$/i;
+const INLINE_BOUNDS_PATTERN = /∫ *([_^₋₀-₉]|from)/;
 // Points are also used as doubles, with room left for their squares and differences.
 const MAX_POINT_MAGNITUDE = 1e100;
 
@@ -42,6 +43,9 @@ function readBounds(reader) {
 /** Returns the result of parseExpression with its one `variable`, or null. */
 function readFunction(reader, { mode, expression }) {
   const { text, letter } = removeOperator(expression, mode);
+  if (mode === 'integral' && INLINE_BOUNDS_PATTERN.test(expression)) {
+    return reader.addError('expression', 'Type the bounds in the fields for a and b');
+  }
   const parsed = reader.readExpression('expression', { label: 'The function', text });
   if (!parsed) return null;
 

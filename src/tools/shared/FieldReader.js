@@ -39,9 +39,13 @@ export class FieldReader {
     return null;
   }
 
-  /** Returns the result of parseExpression, which also receives the remaining options. */
-  readExpression(name, { label = name, isOptional = false, ...parseOptions } = {}) {
-    const text = getInputAtPath(this.inputs, name) ?? '';
+  /**
+   * Returns the result of parseExpression, which also receives the remaining options. The option
+   * `text` is parsed in place of the field's own text.
+   */
+  readExpression(name, options = {}) {
+    const fieldText = getInputAtPath(this.inputs, name) ?? '';
+    const { label = name, isOptional = false, text = fieldText, ...parseOptions } = options;
     if (normalizeSigns(text).trim() === '') {
       if (!isOptional) this.isIncomplete = true;
       return null;

@@ -5,6 +5,11 @@ const DISPLAYED_OPERATORS = { '-': '−', '*': '×', '^': 'power sign' };
 
 const describeToken = (text) => DISPLAYED_OPERATORS[text] ?? text;
 
+/** A label such as "The function" is mid-sentence here. One such as "A" keeps its case. */
+function quoteInField(text, label) {
+  return `“${text}” in ${label.replace(/^(The|This|Your) /, (word) => word.toLowerCase())}`;
+}
+
 function describeVariableCount(label, { names, maxVariableCount }) {
   const quotedNames = names.map((name) => `“${name}”`).join(', ');
   if (maxVariableCount === 0) return `${label} must be a number, without ${quotedNames}`;
@@ -20,10 +25,10 @@ const DESCRIBERS = {
   unmatchedBracket: (label, { text }) => `${label} has a “${text}” that was never opened`,
   unexpectedText: (label, { text }) => `${label} can't contain “${text}”`,
   unexpectedEquation: (label) => `${label} must be a formula in one letter. Solve for y first.`,
-  unknownName: (label, { text }) => `“${text}” in ${label} is not a number or a function`,
-  malformedNumber: (label, { text }) => `“${text}” in ${label} is not a number`,
+  unknownName: (label, { text }) => `${quoteInField(text, label)} is not a number or a function`,
+  malformedNumber: (label, { text }) => `${quoteInField(text, label)} is not a number`,
   ambiguousComma: (label, { text, readings }) =>
-    `“${text}” in ${label} could mean ${readings[0]} or ${readings[1]}. Type the one you mean.`,
+    `${quoteInField(text, label)} could mean ${readings[0]} or ${readings[1]}. Type the one you mean.`,
   ambiguousDivisor: (label) =>
     `${label} needs brackets to show whether the power of 10 is in the denominator`,
   tooManyVariables: describeVariableCount,
