@@ -29,8 +29,11 @@ import {
 } from './latexHelpers.js';
 
 const MAX_RADICAL_SIGN_INDEX = 6n;
+const MAX_BARE_INTEGER_LENGTH = 6;
+const GROUP_START_PATTERN = /^(\(|\\sqrt|\\left)/;
 const TRIGONOMETRIC_PATTERN = /^(sin|cos|tan|cot|sec|csc)h?$/;
 
+const isShortInteger = (node) => isIntegerNode(node) && node.key.length <= MAX_BARE_INTEGER_LENGTH;
 const isDelimitedCall = (node) =>
   node.type === 'call' && formatDelimitedCall(node.name, '') !== null;
 
@@ -38,10 +41,10 @@ const isDelimitedCall = (node) =>
 function isBareArgument({ name, argument }) {
   if (argument.type === 'symbol' || isDelimitedCall(argument)) return true;
   if (hasNegativeCoefficient(argument)) return false;
-  if (isIntegerNode(argument)) return argument.key.length <= 6;
+  if (isShortInteger(argument)) return true;
   if (argument.type !== 'product' || !TRIGONOMETRIC_PATTERN.test(name)) return false;
   const [first, ...others] = argument.factors;
-  return isIntegerNode(first) && others.length === 1 && others[0].type === 'symbol';
+  return isShortInteger(first) && others.length === 1 && others[0].type === 'symbol';
 }
 
 function formatArgument({ name, argument }, format) {
@@ -60,7 +63,8 @@ function formatCall(node, format, superscript = '') {
   const argument = formatArgument(node, format);
   if (isDelimitedCall(node)) return formatDelimitedCall(node.name, argument);
   const name = formatFunctionName(node.name) + superscript;
-  return isBareArgument(node) ? `${name} ${argument}` : `${name}(${argument})`;
+  const isBare = !format.bracketsArguments && isBareArgument(node);
+  return isBare ? `${name} ${argument}` : `${name}(${argument})`;
 }
 
 /** A fraction in an exponent is written with a slash where its parts are single terms. */
@@ -89,7 +93,15 @@ function formatFactor(factor, format) {
 
 /** Writes the number `magnitude`, unless it is 1, and then the factors. */
 function formatMultiple(magnitude, factors, format) {
-  const parts = factors.map((factor) => formatFactor(factor, format));
+  const bareParts = factors.map((factor) => formatFactor(factor, format));
+  // In `sin x √(cos x)`, the root would read as part of the argument.
+  const parts = factors.map((factor, index) =>
+    getBase(factor).type === 'call' &&
+    isBareArgument(getBase(factor)) &&
+    GROUP_START_PATTERN.test(bareParts[index + 1] ?? '')
+      ? formatFactor(factor, { ...format, bracketsArguments: true })
+      : bareParts[index],
+  );
   return joinFactors(magnitude === '1' && parts.length > 0 ? parts : [magnitude, ...parts]);
 }
 
