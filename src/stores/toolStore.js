@@ -1,7 +1,8 @@
 import { createStore } from 'zustand';
 
+import { FORM_ERROR_KEY } from '@/tools/shared/FieldReader';
 import { getInputAtPath, setInputAtPath } from '@/tools/shared/inputPaths';
-import { FORM_ERROR_KEY, applyDefaultInputs, getTool, runTool } from '@/tools/toolRegistry';
+import { applyDefaultInputs, getTool, runTool } from '@/tools/toolRegistry';
 
 const INTERNAL_ERROR_OUTCOME = {
   status: 'invalid',

@@ -10,10 +10,7 @@ import { sequenceTool } from './sequence/sequenceTool.js';
 import { vectorTool } from './vector/vectorTool.js';
 import { DEFAULT_SETTINGS } from './shared/defaultSettings.js';
 import { describeError } from './shared/describeError.js';
-import { FieldReader } from './shared/FieldReader.js';
-
-/** The key in `errors` of a message that belongs to no single field. */
-export const FORM_ERROR_KEY = 'form';
+import { FORM_ERROR_KEY, FieldReader } from './shared/FieldReader.js';
 
 const TOOLS = {
   factor: factorTool,

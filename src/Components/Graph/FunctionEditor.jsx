@@ -11,7 +11,7 @@ import { TypePicker } from '@/Components/Graph/TypePicker';
 import { useToolState } from '@/hooks/useToolContext';
 import { CARD_INSET, SIZES, SPACING } from '@/theme/dimensions';
 import { FUNCTION_TYPES } from '@/tools/graph/functionTypes';
-import { FORM_ERROR_KEY } from '@/tools/toolRegistry';
+import { FORM_ERROR_KEY } from '@/tools/shared/FieldReader';
 
 function GeneralForm({ type }) {
   if (type === 'custom') {

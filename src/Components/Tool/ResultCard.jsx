@@ -16,7 +16,7 @@ import { useCopyText } from '@/hooks/useCopyText';
 import { useSolution, useToolContext } from '@/hooks/useToolContext';
 import { showToast } from '@/services/toasts';
 import { RADII, SIZES, SPACING } from '@/theme/dimensions';
-import { FORM_ERROR_KEY } from '@/tools/toolRegistry';
+import { FORM_ERROR_KEY } from '@/tools/shared/FieldReader';
 import { formatSpeech } from '@/typesetting/formatSpeech';
 
 function AnswerCard({ solution, isStale }) {

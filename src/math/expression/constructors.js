@@ -78,17 +78,19 @@ export function createSum(...operands) {
   return buildSumNode(sortTerms(terms));
 }
 
-/** Multiplies a rational, `{ base, exponent }` radicals, and factors with distinct bases. */
-function assembleProduct(coefficient, radicals, factors) {
-  if (radicals.length > 0) {
-    recordWork(WORK_PER_RADICAL * radicals.length);
-    const simplified = multiplyRadicals(radicals);
-    const radicalNodes = simplified.radicals.map(({ base, exponent }) =>
-      buildPowerNode(convertToNode(base), convertToNode(exponent)),
-    );
-    const total = coefficient.mul(simplified.coefficient);
-    return assembleProduct(total, [], [...radicalNodes, ...factors]);
-  }
+/** Multiplies a rational, radical nodes that need simplifying, and factors with distinct bases. */
+function assembleRadicalProduct(coefficient, radicals, factors) {
+  recordWork(WORK_PER_RADICAL * radicals.length);
+  const simplified = multiplyRadicals(
+    radicals.map(({ base, exponent }) => ({ base: base.value, exponent: exponent.value })),
+  );
+  const radicalNodes = simplified.radicals.map(({ base, exponent }) =>
+    buildPowerNode(convertToNode(base), convertToNode(exponent)),
+  );
+  return assembleProduct(coefficient.mul(simplified.coefficient), [...radicalNodes, ...factors]);
+}
+
+function assembleProduct(coefficient, factors) {
   const product = attachCoefficient(coefficient, factors.sort(compareFactors));
   // createSum distributes the sign of a negated sum.
   return isSingleSum(factors) && coefficient.equals(-1) ? createSum(product) : product;
@@ -109,7 +111,7 @@ export function createProduct(...operands) {
         coefficient = coefficient === ONE.value ? factor.value : coefficient.mul(factor.value);
         assertRationalSize(coefficient);
       } else if (isRadical(factor)) {
-        radicals.push({ base: factor.base.value, exponent: factor.exponent.value });
+        radicals.push(factor);
       } else {
         const { key } = getBase(factor);
         if (powersByBase.has(key)) powersByBase.get(key).push(factor);
@@ -120,11 +122,13 @@ export function createProduct(...operands) {
 
   const groups = [...powersByBase.values()];
   const factors = groups.map(multiplyLikeBases);
-  if (groups.every((powers) => powers.length === 1)) {
-    return assembleProduct(coefficient, radicals, factors);
-  }
   // A combined power can be a rational or a product, so it is collected again.
-  return createProduct(assembleProduct(coefficient, radicals, []), ...factors);
+  if (groups.some((powers) => powers.length > 1)) {
+    return createProduct(coefficient, ...radicals, ...factors);
+  }
+  return radicals.length > 1
+    ? assembleRadicalProduct(coefficient, radicals, factors)
+    : assembleProduct(coefficient, [...radicals, ...factors]);
 }
 
 export function createAbsoluteValue(node) {
@@ -205,7 +209,7 @@ export function createPower(baseOperand, exponentOperand) {
     if (baseSign < 0 && needsPositiveBase) return raiseNegativeConstant(base, exponent);
   }
   if (isRationalNode(base) && isRationalNode(exponent)) {
-    return assembleProduct(ONE.value, [{ base: base.value, exponent: exponent.value }], []);
+    return assembleRadicalProduct(ONE.value, [buildPowerNode(base, exponent)], []);
   }
   if (base.type === 'power') return raisePower(base, exponent);
   if (base.type === 'product') return raiseProduct(base, exponent);

@@ -1,6 +1,9 @@
 // Functions of non-negative BigInt values.
 
 const MAX_TRIAL_DIVISOR = 1000n;
+// Hermes divides a BigInt bit by bit, so the full search would take seconds past this size.
+const MAX_FULLY_SEARCHED_INTEGER = 1n << 128n;
+const MAX_DIVISOR_OF_LARGE_INTEGER = 5n;
 
 export function getBitLength(integer) {
   const hexDigits = integer.toString(16);
@@ -41,13 +44,15 @@ function splitPerfectPower(integer) {
 
 /**
  * Returns `{ factor, multiplicity }` pairs whose product is the positive `integer`. Trial division
- * stops at MAX_TRIAL_DIVISOR, so the last factor may be composite.
+ * stops early, so the last factor may be composite.
  */
 export function factorInteger(integer) {
   const factors = [];
   let cofactor = integer;
   for (let divisor = 2n; divisor * divisor <= cofactor; divisor += divisor === 2n ? 1n : 2n) {
-    if (divisor > MAX_TRIAL_DIVISOR) return [...factors, splitPerfectPower(cofactor)];
+    const maxDivisor =
+      cofactor > MAX_FULLY_SEARCHED_INTEGER ? MAX_DIVISOR_OF_LARGE_INTEGER : MAX_TRIAL_DIVISOR;
+    if (divisor > maxDivisor) return [...factors, splitPerfectPower(cofactor)];
     let multiplicity = 0;
     while (cofactor % divisor === 0n) {
       cofactor /= divisor;

@@ -119,6 +119,10 @@ test.each([[[0, 2, 1]], ['x^3'], ['x^1000'], ['(x^2-1)/x'], ['x^3/x'], ['x^2-x^2
   },
 );
 
+test('refuses coefficients with more than 300 digits in all', () => {
+  expect(runFactor(['1e-900', '1e900', 3]).errors.form).toMatch('300 digits');
+});
+
 test('is incomplete while a coefficient is blank', () => {
   expect(runFactor([1, '', 6])).toEqual({ status: 'incomplete' });
 });

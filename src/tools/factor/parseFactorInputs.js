@@ -84,5 +84,7 @@ function parseQuadraticExpression(reader) {
 /** Returns `{ a, b, c, variable, studentAnswer }`, with `secondVariable` and `syntax` if typed. */
 export function parseFactorInputs({ mode, studentAnswer }, reader) {
   const parseQuadratic = mode === 'coefficients' ? parseCoefficients : parseQuadraticExpression;
-  return { ...parseQuadratic(reader), studentAnswer };
+  const problem = { ...parseQuadratic(reader), studentAnswer };
+  reader.limitDigits([problem.a, problem.b, problem.c]);
+  return problem;
 }

@@ -56,6 +56,7 @@ function parseParameters({ type }, index, reader, angleUnit) {
   if (entries.some(([, value]) => value === null)) return null;
 
   const parameters = Object.fromEntries(entries);
+  reader.limitDigits(Object.values(parameters));
   const [name, message] = findParameterError(type, parameters, angleUnit) ?? [];
   if (message) return reader.addError(getParameterField(index, name), message, UNFINISHED);
   return { parameters, isTrigonometric };

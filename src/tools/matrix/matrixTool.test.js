@@ -68,7 +68,7 @@ describe('inputs', () => {
 
   test('entries with thousands of digits are refused', () => {
     expect(runMatrix('inverse', '7^2000 1; 1 3^2000').errors).toEqual({
-      cells: 'These entries have too many digits to work out exactly',
+      form: 'Written out as fractions, the numbers can have 400 digits in all',
     });
   });
 });

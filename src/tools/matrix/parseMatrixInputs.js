@@ -5,7 +5,7 @@ import { EIGENVALUE_SIZE_MESSAGE, getCellFields, getMatrixSizes } from './matrix
 import { encloseMatrix } from './matrixLatex.js';
 
 // The time of exact elimination grows with the size and with the square of the digit count.
-const MAX_DIGIT_COUNTS_BY_SIZE = { 2: 2000, 3: 1000, 4: 1000 };
+const MAX_DIGIT_COUNTS_BY_SIZE = { 2: 400, 3: 600, 4: 1000 };
 // Each distinct function call and power is evaluated to high precision. That takes about five
 // times as long for an inverse function or a fractional power as for a sine.
 const MAX_FUNCTION_COUNT = 16;
@@ -13,10 +13,6 @@ const MAX_SLOW_FUNCTION_COUNT = 6;
 
 function listNodes(roots) {
   return roots.flatMap((node) => [node, ...listNodes(getChildren(node))]);
-}
-
-function countDigits(nodes) {
-  return nodes.filter(isRationalNode).reduce((total, { key }) => total + key.length, 0);
 }
 
 function countDistinct(nodes) {
@@ -34,11 +30,9 @@ function isSlowFunction({ type, name, base, exponent }) {
 }
 
 /** Returns the message for the limit that `entries` exceed, or null. */
-function describeExceededLimit(entries, matrixSize) {
+function describeExceededLimit(entries) {
   const nodes = listNodes(entries);
-  if (countDigits(nodes) > MAX_DIGIT_COUNTS_BY_SIZE[matrixSize]) {
-    return 'These entries have too many digits to work out exactly';
-  }
+
   if (countDistinct(nodes.filter(isFunction)) > MAX_FUNCTION_COUNT) {
     return `A matrix can have at most ${MAX_FUNCTION_COUNT} different functions, roots and powers`;
   }
@@ -68,7 +62,8 @@ export function parseMatrixInputs(inputs, reader) {
 
   const cells = mapMatrix(getCellFields(inputs), (field) => readCell(field, reader));
   const entries = mapMatrix(cells, ({ entry }) => entry);
-  const limitMessage = describeExceededLimit(entries.flat().filter(Boolean), matrixSize);
+  reader.limitDigits(entries.flat(), MAX_DIGIT_COUNTS_BY_SIZE[matrixSize]);
+  const limitMessage = describeExceededLimit(entries.flat().filter(Boolean));
   if (limitMessage) return reader.addError('cells', limitMessage);
 
   const typedEntries = mapMatrix(cells, ({ entry, reading }) => {

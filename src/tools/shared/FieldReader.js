@@ -1,5 +1,10 @@
 import { simplifyConstant } from '../../math/expression/constantArithmetic.js';
-import { convertToNode, isIntegerNode } from '../../math/expression/nodes.js';
+import {
+  convertToNode,
+  getChildren,
+  isIntegerNode,
+  isRationalNode,
+} from '../../math/expression/nodes.js';
 import { MathError } from '../../math/MathError.js';
 import { parseDecimal } from '../../math/numbers/rational.js';
 import { normalizeSigns } from '../../math/parser/normalizeText.js';
@@ -9,8 +14,19 @@ import { formatSyntax } from '../../typesetting/latex/formatSyntax.js';
 import { describeError } from './describeError.js';
 import { getInputAtPath } from './inputPaths.js';
 
+/** The key in `errors` of a message that belongs to no single field. */
+export const FORM_ERROR_KEY = 'form';
+
+const MAX_TOTAL_DIGIT_COUNT = 300;
 const PLAIN_DECIMAL_PATTERN = /^-?\d{1,30}(\.\d{1,30})?$/;
 const PLAIN_FRACTION_PATTERN = /^-?\d+\/\d+$/;
+
+function countDigits(nodes) {
+  const counts = nodes.map((node) =>
+    isRationalNode(node) ? node.key.length : countDigits(getChildren(node)),
+  );
+  return counts.reduce((total, count) => total + count, 0);
+}
 
 /**
  * Reads a tool's fields, and collects what the screen shows about them. Each read method returns
@@ -59,6 +75,18 @@ export class FieldReader {
       if (!(error instanceof ParseError || error instanceof MathError)) throw error;
       return this.addError(name, describeError(error, label), error.details);
     }
+  }
+
+  /**
+   * Refuses `constants`, which may include null, if their fractions are too long in all. Hermes
+   * takes seconds to reduce the products of numbers with thousands of digits.
+   */
+  limitDigits(constants, maxDigitCount = MAX_TOTAL_DIGIT_COUNT) {
+    if (countDigits(constants.filter(Boolean)) <= maxDigitCount) return;
+    this.addError(
+      FORM_ERROR_KEY,
+      `Written out as fractions, the numbers can have ${maxDigitCount} digits in all`,
+    );
   }
 
   /** Returns a simplified constant node. */

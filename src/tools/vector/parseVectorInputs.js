@@ -24,5 +24,6 @@ export function parseVectorInputs({ dimension }, reader) {
       readComponent(reader, `${name}.${index}`, `${axis} of ${name}`),
     ),
   );
+  reader.limitDigits([...u, ...v]);
   return { u, v, readings: reader.readings };
 }
