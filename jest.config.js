@@ -34,6 +34,7 @@ function createPlatformProject(platform) {
 
 // A *.test.js file is pure logic and runs once. A *.test.jsx file renders, once per platform.
 export default {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [
     {

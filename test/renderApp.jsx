@@ -3,11 +3,15 @@ import { act, fireEvent, render, screen, within } from '@testing-library/react-n
 
 import { App } from '@/App';
 import { MODULE_CATALOG, TOOL_CATALOG } from '@/catalog';
+import { LAZY_SCREENS } from '@/navigation/lazyScreens';
 
 import { createFakeServices } from './createFakeServices';
 import { getKeyLabels } from './getKeyLabels';
 
 export const DEBOUNCE_MS = 250;
+
+// With an empty cache, compiling these inside the first test would count against its timeout.
+for (const loadScreen of Object.values(LAZY_SCREENS)) loadScreen();
 
 export function advanceTime(milliseconds) {
   return act(() => jest.advanceTimersByTimeAsync(milliseconds));

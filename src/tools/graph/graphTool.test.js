@@ -193,7 +193,7 @@ describe("Factor's parabola", () => {
     expect(coordinates).toEqual(['2, 0', '3, 0', '2.5, -0.25']);
   });
 
-  test.each(['x^2-y^2', 'x^2-1e400'])('is left out for %s', (expression) => {
+  test.each(['x^2-y^2', 'x^2-e^1000'])('is left out for %s', (expression) => {
     expect(plotQuadratic(expression)).toBeNull();
   });
 });
