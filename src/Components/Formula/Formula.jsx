@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react';
 import { ScrollView, View } from 'react-native';
 import Svg, { Path, Text as SvgText } from 'react-native-svg';
 
+import { AppText } from '@/Components/Controls/AppText';
 import { useColors } from '@/hooks/useColors';
 import { useContentWidth } from '@/hooks/useContentWidth';
 import { useFontScale } from '@/hooks/useFontScale';
@@ -9,6 +10,9 @@ import { CARD_INSET } from '@/theme/dimensions';
 import { FONT_FAMILIES, FORMULA_SIZES } from '@/theme/typography';
 import { formatSpeech } from '@/typesetting/formatSpeech';
 import { layoutFormula } from '@/typesetting/layout/layoutFormula';
+
+// Android draws an SVG into a bitmap, and closes the app if that is too large. In square points.
+const MAX_DRAWING_AREA = 500_000;
 
 /**
  * Typesets `latex`. `size` and `minSize` are keys of FORMULA_SIZES, `color` is a color token's
@@ -40,6 +44,10 @@ export const Formula = memo(function Formula({
     const speech = formatSpeech(latex);
     return { accessible: true, role: 'img', 'aria-label': suffix ? `${speech} ${suffix}` : speech };
   }, [latex, suffix, isDecorative]);
+
+  if (width * height > MAX_DRAWING_AREA) {
+    return <AppText color="textSecondary">Too long to show here. Share sends it as text.</AppText>;
+  }
 
   const getFill = ({ isSecondary }) => (isSecondary ? colors.textSecondary : colors[color]);
   const drawing = (

@@ -1,10 +1,12 @@
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { Card } from '@/Components/Controls/Card';
 import { ThemeProvider } from '@/Components/Controls/ThemeProvider';
 import { usePlotHeight } from '@/Components/Graph/usePlotHeight';
 import { Plot, usePlotSize } from '@/Components/Plot/Plot';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsFirstFrame } from '@/hooks/useIsFirstFrame';
 import { useSolution, useToolContext } from '@/hooks/useToolContext';
 import { createGraphPlot, fitGraphViewport } from '@/tools/graph/createGraphPlot';
 
@@ -37,6 +39,8 @@ export const GraphPlot = memo(function GraphPlot({ controlsRef, fitCount }) {
   const { answerRef } = useToolContext();
   const { solution, isStale } = useSolution();
   const { height, isCompact } = usePlotHeight(controlsRef);
+  const isFirstFrame = useIsFirstFrame();
+  if (isFirstFrame) return <Card style={{ height }} />;
 
   return (
     <View ref={answerRef} collapsable={false}>

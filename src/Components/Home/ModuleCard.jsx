@@ -42,5 +42,5 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: BANNER_RADIUS,
     borderTopRightRadius: BANNER_RADIUS,
   },
-  labels: { minHeight: 84, gap: SPACING.xxs, padding: SPACING.md },
+  labels: { minHeight: 84, gap: SPACING.xxs, padding: SPACING.md, paddingRight: SPACING.xs },
 });

@@ -9,6 +9,7 @@ import { StatusView } from '@/Components/Controls/StatusView';
 import { TextField } from '@/Components/Controls/TextField';
 import { filterCalculations } from '@/Components/Saved/filterCalculations';
 import { SavedRow } from '@/Components/Saved/SavedRow';
+import { useIsFirstFrame } from '@/hooks/useIsFirstFrame';
 import { SPACING } from '@/theme/dimensions';
 
 const MODULE_OPTIONS = [
@@ -50,6 +51,7 @@ function SavedFilter({ filter, onChange }) {
 
 export function SavedList({ calculations, onAction }) {
   const insets = useSafeAreaInsets();
+  const isFirstFrame = useIsFirstFrame();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const appliedFilter = useDeferredValue(filter);
   const matches = useMemo(
@@ -73,7 +75,7 @@ export function SavedList({ calculations, onAction }) {
         />
       ) : (
         <FlatList
-          data={matches}
+          data={isFirstFrame ? [] : matches}
           renderItem={renderRow}
           initialNumToRender={8}
           maxToRenderPerBatch={4}

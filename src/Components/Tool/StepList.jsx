@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.badge,
   },
   connector: { flex: 1, width: BORDER_WIDTHS.outline, marginVertical: SPACING.xxs },
-  content: { flex: 1, gap: SPACING.xs, paddingTop: SPACING.xxs },
+  content: { flex: 1, gap: SPACING.xs + SPACING.xxs, paddingTop: SPACING.xxs },
   spaced: { paddingBottom: SPACING.lg },
 });
