@@ -1,19 +1,22 @@
 // Converts a box tree into a few SVG elements: glyphs of one style share a text run with a list of
 // coordinates, and outlines of one color share a path.
-import { transformOutline } from './outlines.js';
 
 const roundCoordinate = (value) => Math.round(value * 100) / 100;
 
 function addGlyphs(drawing, { glyphs, style }, x, y) {
   const { text, font, offsets, isWord } = glyphs;
-  const { fontSize, openRuns } = drawing;
-  const runKey = `${font}${style.size}${style.isSecondary}`;
-  let run = isWord ? undefined : openRuns.get(runKey);
+  const { fontSize, textRuns } = drawing;
+  const { isSecondary } = style;
+  const runFontSize = roundCoordinate(style.size * fontSize);
+  const canExtend = (run) =>
+    run.isOpen &&
+    run.font === font &&
+    run.fontSize === runFontSize &&
+    run.isSecondary === isSecondary;
+  let run = isWord ? undefined : textRuns.find(canExtend);
   if (!run) {
-    const runFontSize = roundCoordinate(style.size * fontSize);
-    run = { text: '', x: [], y: [], font, fontSize: runFontSize, isSecondary: style.isSecondary };
-    drawing.textRuns.push(run);
-    if (!isWord) openRuns.set(runKey, run);
+    run = { text: '', x: [], y: [], font, fontSize: runFontSize, isSecondary, isOpen: !isWord };
+    textRuns.push(run);
   }
 
   run.text += text;
@@ -22,7 +25,7 @@ function addGlyphs(drawing, { glyphs, style }, x, y) {
     run.y.push(roundCoordinate(y * fontSize));
   }
   // An f could form a ligature with the next glyph of the run, wherever that is positioned.
-  if (text.endsWith('f')) openRuns.delete(runKey);
+  if (text.endsWith('f')) run.isOpen = false;
 }
 
 function addOutline(drawing, { outline, style }, x, y) {
@@ -31,12 +34,13 @@ function addOutline(drawing, { outline, style }, x, y) {
     path = { data: '', isSecondary: style.isSecondary };
     drawing.paths.push(path);
   }
-  const commands = transformOutline(
-    outline,
-    (value) => roundCoordinate((x + value) * drawing.fontSize),
-    (value) => roundCoordinate((y + value) * drawing.fontSize),
-  );
-  for (const command of commands) path.data += command.join(' ');
+  for (const command of outline) {
+    path.data += command[0];
+    for (let index = 1; index < command.length; index += 1) {
+      const origin = index % 2 === 1 ? x : y;
+      path.data += ` ${roundCoordinate((origin + command[index]) * drawing.fontSize)}`;
+    }
+  }
 }
 
 function addBox(drawing, box, x, y) {
@@ -47,7 +51,7 @@ function addBox(drawing, box, x, y) {
 
 /** Returns the `textRuns` and `paths` of `box`, in points from its baseline origin. */
 export function flattenBox(box, fontSize) {
-  const drawing = { fontSize, textRuns: [], paths: [], openRuns: new Map() };
+  const drawing = { fontSize, textRuns: [], paths: [] };
   addBox(drawing, box, 0, 0);
   return { textRuns: drawing.textRuns, paths: drawing.paths };
 }

@@ -116,7 +116,8 @@ export function layoutRow(row, style) {
   const atoms = [];
   let previous = null;
   let explicitSpace = 0;
-  for (const node of row.flatMap(splitWords)) {
+  const nodes = row.some(({ type }) => type === 'text') ? row.flatMap(splitWords) : row;
+  for (const node of nodes) {
     if (node.type === 'space') {
       explicitSpace += node.width;
       continue;

@@ -2,15 +2,16 @@
 // of the command letter and its absolute x, y pairs.
 import { AXIS_HEIGHT, RULE_THICKNESS } from './boxes.js';
 
+// The pairs after the first of a move command are lines.
 function tracePolygon(points) {
-  return [...points.map(([x, y], index) => [index === 0 ? 'M' : 'L', x, y]), ['Z']];
+  return [['M'].concat(...points), ['Z']];
 }
 
 function traceRectangle(left, top, right, bottom) {
-  return [['M', left, top], ['L', right, top, right, bottom, left, bottom], ['Z']];
+  return [['M', left, top, right, top, right, bottom, left, bottom], ['Z']];
 }
 
-export function transformOutline(outline, mapX, mapY) {
+function transformOutline(outline, mapX, mapY) {
   return outline.map(([command, ...coordinates]) => [
     command,
     ...coordinates.map((value, index) => (index % 2 === 0 ? mapX(value) : mapY(value))),
