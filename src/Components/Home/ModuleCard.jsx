@@ -27,7 +27,7 @@ export function ModuleCard({ module, onPress }) {
       </View>
       <View style={styles.labels}>
         <AppText variant="cardTitle">{module.title}</AppText>
-        <AppText variant="caption" color="textSecondary">
+        <AppText variant="caption" color="textSecondary" style={styles.summary}>
           {module.summary}
         </AppText>
       </View>
@@ -43,4 +43,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: BANNER_RADIUS,
   },
   labels: { minHeight: 84, gap: SPACING.xxs, padding: SPACING.md, paddingRight: SPACING.xs },
+  summary: { marginRight: SPACING.sm },
 });

@@ -1,4 +1,4 @@
-// The stored inputs: `{ functions, xMinText, xMaxText }`. Each function is the spec's record
+// The stored inputs: `{ functions, xMinText, xMaxText }`. Each function is the record
 // `{ type, params, color, xMin, xMax }`, plus its text as typed in `paramTexts` and `expression`.
 // The text decides: the numbers are derived from it, and are read only where it is missing.
 import * as v from 'valibot';
