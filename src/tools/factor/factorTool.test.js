@@ -166,6 +166,8 @@ describe('for random quadratics', () => {
   test('every side of the last step equals the input', () => {
     fc.assert(
       fc.property(realQuadratics, (coefficients) => {
+        // A single term is already factored, so its steps do not end with a check.
+        fc.pre(coefficients.slice(1).some(Boolean));
         const { expr } = runFactor(coefficients).explanation.steps.at(-1);
         for (const side of formatPlainText(expr).split(' = '))
           expectEqualPolynomial(side, coefficients);
