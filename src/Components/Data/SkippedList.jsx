@@ -4,6 +4,7 @@ import { Chip } from '@/Components/Controls/Chip';
 import { ChipRow } from '@/Components/Controls/ChipRow';
 import { Note } from '@/Components/Controls/Note';
 import { describeSkippedText } from '@/tools/data/describeReading';
+import { formatGroupedInteger } from '@/tools/shared/formatGroupedInteger';
 
 const INITIAL_COUNT = 3;
 const PAGE_SIZE = 50;
@@ -21,7 +22,7 @@ export function SkippedList({ skipped }) {
           {hiddenCount > 0 && (
             <Chip
               icon="chevron-down"
-              label={`${hiddenCount.toLocaleString('en-US')} more skipped`}
+              label={`${formatGroupedInteger(hiddenCount)} more skipped`}
               onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
             />
           )}

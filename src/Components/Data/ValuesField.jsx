@@ -3,6 +3,7 @@ import { useImportValues } from '@/Components/Data/useImportValues';
 import { ListField } from '@/Components/Fields/ListField';
 import { PasteChip } from '@/Components/Fields/PasteChip';
 import { useToolState } from '@/hooks/useToolContext';
+import { formatGroupedInteger } from '@/tools/shared/formatGroupedInteger';
 
 /** While `isAsking` about commas the text is not at fault, so the field does not turn red. */
 export function ValuesField({ isAsking }) {
@@ -13,9 +14,7 @@ export function ValuesField({ isAsking }) {
     <ListField
       name="valuesText"
       label="Values"
-      caption={
-        valueCount > 0 ? `Values · ${valueCount.toLocaleString('en-US')}\u00a0read` : 'Values'
-      }
+      caption={valueCount > 0 ? `Values · ${formatGroupedInteger(valueCount)}\u00a0read` : 'Values'}
       placeholder="Type or paste numbers"
       actions={
         <>

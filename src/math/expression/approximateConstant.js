@@ -11,7 +11,7 @@ import {
   parseDecimal,
 } from '../numbers/rational.js';
 import { estimateConstant } from './estimateConstant.js';
-import { FUNCTIONS, getNegativeBaseSign } from './functionTable.js';
+import { FUNCTIONS, TRIGONOMETRIC_NAMES, getNegativeBaseSign } from './functionTable.js';
 import { E, ZERO, areEqual, getChildren, isRationalNode } from './nodes.js';
 import { recordWork } from './workLimit.js';
 
@@ -29,7 +29,6 @@ const WORK_PER_SQUARED_DIGIT = 0.25;
 // BigNumber underflows to an exact 0 not far past this exponent.
 const MAX_EXPONENT = 1e11;
 const MAX_TRIGONOMETRIC_ARGUMENT = 1e100;
-const PERIODIC_FUNCTIONS = ['sin', 'cos', 'tan', 'cot', 'sec', 'csc'];
 
 function evaluatePowerPrecisely(node, Decimal) {
   const exponent = evaluatePrecisely(node.exponent, Decimal);
@@ -46,7 +45,7 @@ function evaluatePowerPrecisely(node, Decimal) {
 
 function evaluateCallPrecisely(node, Decimal) {
   const argument = evaluatePrecisely(node.argument, Decimal);
-  if (PERIODIC_FUNCTIONS.includes(node.name) && argument.abs().gt(MAX_TRIGONOMETRIC_ARGUMENT)) {
+  if (TRIGONOMETRIC_NAMES.includes(node.name) && argument.abs().gt(MAX_TRIGONOMETRIC_ARGUMENT)) {
     throw new MathError('limitExceeded', `Argument of ${node.name} is too large to reduce`);
   }
   return FUNCTIONS[node.name].evaluatePrecisely(argument);

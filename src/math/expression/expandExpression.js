@@ -4,7 +4,7 @@ import { getBase, getExponent, getFactors, getTerms, isIntegerNode } from './nod
 
 const MAX_MULTIPLICATION_COUNT = 1000;
 
-function isExpandable(factor) {
+export function isExpandable(factor) {
   const exponent = getExponent(factor);
   return getBase(factor).type === 'sum' && isIntegerNode(exponent) && exponent.value.s > 0n;
 }

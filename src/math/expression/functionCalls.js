@@ -10,7 +10,7 @@ import {
   createProduct,
 } from './constructors.js';
 import { getCallConditions, satisfiesRelation } from './domainConditions.js';
-import { FUNCTIONS } from './functionTable.js';
+import { FUNCTIONS, TRIGONOMETRIC_NAMES } from './functionTable.js';
 import {
   E,
   ONE,
@@ -24,11 +24,7 @@ import {
   isCallTo,
   isRationalNode,
 } from './nodes.js';
-import {
-  TRIGONOMETRIC_NAMES,
-  findTrigonometricAngle,
-  findTrigonometricValue,
-} from './trigonometricValues.js';
+import { findTrigonometricAngle, findTrigonometricValue } from './trigonometricValues.js';
 
 const LOGARITHM_BASES = { ln: E, log: createNumber(10) };
 const ROUNDING_NAMES = ['floor', 'ceil', 'round'];

@@ -46,6 +46,8 @@ export const FUNCTIONS = {
   round: defineFunction('odd', (x) => Math.sign(x) * Math.round(Math.abs(x)), (x) => x.round()),
 };
 
+export const TRIGONOMETRIC_NAMES = ['sin', 'cos', 'tan', 'cot', 'sec', 'csc'];
+
 /** Returns (−1)^exponent for a rational exponent: 1, −1, or NaN for an even root. */
 export function getNegativeBaseSign(exponent) {
   if (exponent.d % 2n === 0n) return NaN;

@@ -54,8 +54,6 @@ const FIRST_QUADRANT_VALUES = {
   csc: [...SECANTS].reverse(),
 };
 
-export const TRIGONOMETRIC_NAMES = Object.keys(FIRST_QUADRANT_VALUES);
-
 function getTableValue(name, stepCount) {
   const offset = Math.abs(stepCount) % STEPS_PER_PI;
   const magnitude = FIRST_QUADRANT_VALUES[name][Math.min(offset, STEPS_PER_PI - offset)];

@@ -1,5 +1,5 @@
+import { TRIGONOMETRIC_NAMES } from '../expression/functionTable.js';
 import { ONE, createSymbol } from '../expression/nodes.js';
-import { TRIGONOMETRIC_NAMES } from '../expression/trigonometricValues.js';
 import { convertSyntax } from '../parser/convertSyntax.js';
 import { X } from './analysis.js';
 

@@ -1,6 +1,9 @@
 import { CONSTANT_VALUES } from '../expression/compileExpression.js';
-import { FUNCTIONS, getNegativeBaseSign } from '../expression/functionTable.js';
-import { TRIGONOMETRIC_NAMES } from '../expression/trigonometricValues.js';
+import {
+  FUNCTIONS,
+  TRIGONOMETRIC_NAMES,
+  getNegativeBaseSign,
+} from '../expression/functionTable.js';
 import { compileRatio } from './compileRatio.js';
 import { convertToRatio, reduceRatio } from './ratios.js';
 import {

@@ -5,6 +5,7 @@ import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import { formatLatex } from '../../typesetting/latex/formatLatex.js';
 import { formatSyntax } from '../../typesetting/latex/formatSyntax.js';
 import { formatEquation, formatExact, formatValue } from '../../typesetting/latex/formatValue.js';
+import { getRelationSymbol } from '../../typesetting/latex/latexHelpers.js';
 import { getParameterLetter } from './antiderivativeSteps/integralNotation.js';
 import { formatLongConstant } from './formatApproximation.js';
 import { formatSubstitution } from './formatSubstitution.js';
@@ -62,7 +63,7 @@ export function createCalculusNotation({ variable, syntax, hasDecimals }, format
   /** Returns `x = 2` or `x ≈ 0.74` as plain text. */
   function describePoint(point) {
     const isExact = point.node && formatExact(point.node, format) !== null;
-    return formatPlainText(`${x} ${isExact ? '=' : '\\approx'} ${formatPoint(point)}`);
+    return formatPlainText(`${x} ${getRelationSymbol(isExact)} ${formatPoint(point)}`);
   }
 
   /** Without `interval` it is indefinite, and without `integrand` it holds the function as typed. */

@@ -2,6 +2,7 @@
 import { comparePoints, isInfinitePoint } from '../../math/calculus/points/points.js';
 import { SIMPSON_INTERVAL_COUNT } from '../../math/calculus/quadrature/applySimpsonRule.js';
 import { formatDecimal } from '../../typesetting/latex/formatValue.js';
+import { formatGroupedInteger } from '../shared/formatGroupedInteger.js';
 import { formatInfinity } from './calculusNotation.js';
 import { createExactIntegralSteps } from './exactIntegralSteps.js';
 import { formatApproximation } from './formatApproximation.js';
@@ -23,7 +24,7 @@ export function formatIntegralEquation(interval, { value, error }, notation) {
 }
 
 function createSimpsonStep(valueLatex) {
-  const intervalCount = SIMPSON_INTERVAL_COUNT.toLocaleString('en-US');
+  const intervalCount = formatGroupedInteger(SIMPSON_INTERVAL_COUNT);
   const samples = `f_0 + 4f_1 + 2f_2 + \\ldots + f_{${SIMPSON_INTERVAL_COUNT}}`;
   return {
     text: `No exact value was found, so use Simpson's rule with ${intervalCount} intervals of width h.`,

@@ -3,10 +3,9 @@ import { isRationalNode } from '../../math/expression/nodes.js';
 import { convertToRational } from '../../math/numbers/rational.js';
 import { roundToSignificantDigits } from '../../math/numbers/rounding.js';
 import { formatScientific } from '../../typesetting/latex/formatRational.js';
-import { formatDecimal } from '../../typesetting/latex/formatValue.js';
+import { DOUBLE_DIGIT_COUNT, formatDecimal } from '../../typesetting/latex/formatValue.js';
 
 const MAX_RELATIVE_ERROR = 1e-10;
-const DOUBLE_DIGIT_COUNT = 14;
 
 /** Rounds the double `value` to `decimals` decimals, or to as many digits as its `error` supports. */
 export function formatApproximation({ value, error }, decimals) {

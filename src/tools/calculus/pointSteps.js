@@ -1,7 +1,11 @@
 // The steps for a derivative at a point.
 import { negatePoint } from '../../math/calculus/points/points.js';
 import { formatLinearCombination } from '../../typesetting/latex/formatValue.js';
-import { formatFraction, joinTerms } from '../../typesetting/latex/latexHelpers.js';
+import {
+  formatFraction,
+  getRelationSymbol,
+  joinTerms,
+} from '../../typesetting/latex/latexHelpers.js';
 import { isShortValue } from './calculusNotation.js';
 import { formatApproximation } from './formatApproximation.js';
 
@@ -31,7 +35,7 @@ export function formatTangentLine({ slope, intercept }, { x, y, format }) {
     [selectForm(slope), x],
     [selectForm(intercept), ''],
   ];
-  return `${y} ${isExact ? '=' : '\\approx'} ${formatLinearCombination(terms, format)}`;
+  return `${y} ${getRelationSymbol(isExact)} ${formatLinearCombination(terms, format)}`;
 }
 
 /** Writes x − x₀. */

@@ -7,6 +7,7 @@ import {
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import { formatExactMagnitude } from '../../typesetting/latex/formatRational.js';
 import { roundValue } from '../../typesetting/latex/formatValue.js';
+import { formatGroupedInteger } from '../shared/formatGroupedInteger.js';
 
 const GUARD_DIGIT_COUNT = 1;
 const MAX_UNROUNDED_DIGIT_COUNT = 10;
@@ -16,7 +17,7 @@ const MAX_POSITIONAL_EXPONENT = 5;
 
 /** `1 value`, `5,000 values`. */
 export function formatCount(count, noun) {
-  return `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  return `${formatGroupedInteger(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function appendUnit(text, unit) {

@@ -1,7 +1,11 @@
 import { createRational } from '../../math/numbers/rational.js';
 import { MAX_BIN_COUNT } from '../../math/statistics/histogram.js';
 import { formatDecimal } from '../../typesetting/latex/formatValue.js';
-import { formatFraction, joinTerms } from '../../typesetting/latex/latexHelpers.js';
+import {
+  formatFraction,
+  getRelationSymbol,
+  joinTerms,
+} from '../../typesetting/latex/latexHelpers.js';
 import { formatCount } from './dataNotation.js';
 import { describeReference, formatInterval } from './describeReport.js';
 
@@ -10,7 +14,7 @@ const MAX_SERIES_LENGTH = 36;
 const CRITICAL_VALUE_DECIMALS = 3;
 
 /** `=` if all of the rounded `parts` are exact, or else `≈`. */
-const getRelation = (...parts) => (parts.every(({ isExact }) => isExact) ? '=' : '\\approx');
+const getRelation = (...parts) => getRelationSymbol(parts.every(({ isExact }) => isExact));
 const formatRightSide = (rounded) => `${getRelation(rounded)} ${rounded.latex}`;
 const formatDifference = (left, right) =>
   `${left.latex} - ${right.latex.startsWith('-') ? `(${right.latex})` : right.latex}`;

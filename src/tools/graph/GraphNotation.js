@@ -8,7 +8,11 @@ import {
   formatValue,
   roundValue,
 } from '../../typesetting/latex/formatValue.js';
-import { formatSymbolName, formatTuple } from '../../typesetting/latex/latexHelpers.js';
+import {
+  formatSymbolName,
+  formatTuple,
+  getRelationSymbol,
+} from '../../typesetting/latex/latexHelpers.js';
 
 const MAX_LISTED_COUNT = 12;
 const PLAIN_NUMBER_PATTERN = /^-?[\d.]+$/;
@@ -42,7 +46,7 @@ export class GraphNotation {
   }
 
   formatRelation(...values) {
-    return values.every((value) => this.isExact(value)) ? '=' : '\\approx';
+    return getRelationSymbol(values.every((value) => this.isExact(value)));
   }
 
   formatY(y) {
@@ -108,7 +112,7 @@ export class GraphNotation {
     const isEqual = coordinates.every(
       (value) => isPlain(value) || roundValue(value, decimals).isExact,
     );
-    return `${this.formatPoint(point)} ${isEqual ? '=' : '\\approx'} (${this.appendUnit(x)}, ${y})`;
+    return `${this.formatPoint(point)} ${getRelationSymbol(isEqual)} (${this.appendUnit(x)}, ${y})`;
   }
 
   /** `axis` is 'x' or 'y'. */

@@ -3,7 +3,7 @@ import { mapMatrix } from '../../math/matrix/matrices.js';
 import { isOne, isRational, isZero, multiplyReals } from '../../math/matrix/reals.js';
 import { formatPlainText } from '../../typesetting/formatPlainText.js';
 import { roundValue } from '../../typesetting/latex/formatValue.js';
-import { formatFraction } from '../../typesetting/latex/latexHelpers.js';
+import { formatFraction, getRelationSymbol } from '../../typesetting/latex/latexHelpers.js';
 import { layoutFormula } from '../../typesetting/layout/layoutFormula.js';
 import { createPropertyTiles } from './createPropertyTiles.js';
 import { createCofactorSteps, createGaussJordanSteps } from './inverseSteps.js';
@@ -43,7 +43,7 @@ function describeInverse(result, notation) {
   const rounded = encloseMatrix(mapMatrix(inverse, notation.formatRounded));
   const isExactDecimal = (entry) =>
     isRational(entry) && roundValue(entry, notation.format.decimals).isExact;
-  const relation = inverse.flat().every(isExactDecimal) ? '=' : '\\approx';
+  const relation = getRelationSymbol(inverse.flat().every(isExactDecimal));
   const forms = [
     { label: 'With a common factor', relation: '=', latex: factored },
     { label: 'Entry by entry', relation: '=', latex: expanded },

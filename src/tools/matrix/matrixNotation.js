@@ -18,7 +18,12 @@ import {
   formatLinearCombination,
   formatResult,
 } from '../../typesetting/latex/formatValue.js';
-import { bracketOperand, formatFraction, joinTerms } from '../../typesetting/latex/latexHelpers.js';
+import {
+  bracketOperand,
+  formatFraction,
+  getRelationSymbol,
+  joinTerms,
+} from '../../typesetting/latex/latexHelpers.js';
 import { encloseMatrix } from './matrixLatex.js';
 
 const MAX_DOUBLE_EXPONENT = 307;
@@ -53,7 +58,7 @@ export function createMatrixNotation(format) {
 
   /** The sign that goes before a formula made of `scalars`. */
   function formatRelation(scalars) {
-    return scalars.every(isExact) ? '=' : '\\approx';
+    return getRelationSymbol(scalars.every(isExact));
   }
 
   /** Returns a side for formatDerivation: `latex`, after ≈ if one of its `scalars` is rounded. */

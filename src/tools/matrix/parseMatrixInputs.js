@@ -1,4 +1,10 @@
-import { E, areEqual, getChildren, isRationalNode } from '../../math/expression/nodes.js';
+import {
+  E,
+  areEqual,
+  buildSumNode,
+  collectNodes,
+  isRationalNode,
+} from '../../math/expression/nodes.js';
 import { mapMatrix } from '../../math/matrix/matrices.js';
 import { formatLatex } from '../../typesetting/latex/formatLatex.js';
 import { EIGENVALUE_SIZE_MESSAGE, getCellFields, getMatrixSizes } from './matrixInputs.js';
@@ -10,14 +16,6 @@ const MAX_DIGIT_COUNTS_BY_SIZE = { 2: 400, 3: 600, 4: 1000 };
 // times as long for an inverse function or a fractional power as for a sine.
 const MAX_FUNCTION_COUNT = 16;
 const MAX_SLOW_FUNCTION_COUNT = 6;
-
-function listNodes(roots) {
-  return roots.flatMap((node) => [node, ...listNodes(getChildren(node))]);
-}
-
-function countDistinct(nodes) {
-  return new Set(nodes.map(({ key }) => key)).size;
-}
 
 function isFunction({ type }) {
   return type === 'call' || type === 'power';
@@ -31,12 +29,12 @@ function isSlowFunction({ type, name, base, exponent }) {
 
 /** Returns the message for the limit that `entries` exceed, or null. */
 function describeExceededLimit(entries) {
-  const nodes = listNodes(entries);
+  const countDistinctNodes = (predicate) => collectNodes(buildSumNode(entries), predicate).length;
 
-  if (countDistinct(nodes.filter(isFunction)) > MAX_FUNCTION_COUNT) {
+  if (countDistinctNodes(isFunction) > MAX_FUNCTION_COUNT) {
     return `A matrix can have at most ${MAX_FUNCTION_COUNT} different functions, roots and powers`;
   }
-  if (countDistinct(nodes.filter(isSlowFunction)) > MAX_SLOW_FUNCTION_COUNT) {
+  if (countDistinctNodes(isSlowFunction) > MAX_SLOW_FUNCTION_COUNT) {
     return `A matrix can have at most ${MAX_SLOW_FUNCTION_COUNT} different inverse functions and fractional powers, apart from square roots`;
   }
   return null;

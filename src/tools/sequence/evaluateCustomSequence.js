@@ -2,13 +2,14 @@ import { isApproximation } from '../../math/sequence/approximation.js';
 import { TermError, evaluateTerm, sumTerms } from '../../math/sequence/sumTerms.js';
 import { createFormulaSource, createListSource } from '../../math/sequence/termSources.js';
 import { describeError } from '../shared/describeError.js';
+import { formatGroupedInteger } from '../shared/formatGroupedInteger.js';
 import { hasCertainDigits } from './roundApproximation.js';
-import { MAX_LISTED_TERM_COUNT, formatCount } from './termCounts.js';
+import { MAX_LISTED_TERM_COUNT } from './termCounts.js';
 
 const UNCERTAIN_SUM = "These terms cancel too closely for Quadrant to be sure of the sum's digits";
 
 function describeTerm({ kind, variable, firstIndex }, offset) {
-  if (kind === 'list') return `Term ${formatCount(offset + 1)}`;
+  if (kind === 'list') return `Term ${formatGroupedInteger(offset + 1)}`;
   return `The term at ${variable.name} = ${String(firstIndex + offset).replace('-', '−')}`;
 }
 

@@ -1,9 +1,10 @@
 import { createSymbol } from '../../math/expression/nodes.js';
 import { getMaxTermCount } from '../../math/sequence/termSources.js';
+import { formatGroupedInteger } from '../shared/formatGroupedInteger.js';
 import { evaluateCustomSequence } from './evaluateCustomSequence.js';
 import { parseTermList } from './parseTermList.js';
 import { formatSummation } from './sequenceNotation.js';
-import { MAX_TERM_COUNT, formatCount } from './termCounts.js';
+import { MAX_TERM_COUNT } from './termCounts.js';
 
 const MAX_INDEX = 1_000_000;
 const DEFAULT_VARIABLE = createSymbol('k');
@@ -31,7 +32,7 @@ function readIndexRange(reader, maxTermCount) {
   }
   if (termCount > maxTermCount) {
     const subject = maxTermCount < MAX_TERM_COUNT ? 'A formula this long' : 'A sum';
-    const message = `${subject} can have at most ${formatCount(maxTermCount)} terms, and this one has ${formatCount(termCount)}`;
+    const message = `${subject} can have at most ${formatGroupedInteger(maxTermCount)} terms, and this one has ${formatGroupedInteger(termCount)}`;
     return reader.addError('lastIndex', message);
   }
   return { firstIndex, lastIndex, termCount };

@@ -5,8 +5,9 @@ import { ParseError } from '../../math/parser/ParseError.js';
 import { parseExpression } from '../../math/parser/parseExpression.js';
 import { convertToRatio } from '../../math/sequence/ratios.js';
 import { describeError } from '../shared/describeError.js';
+import { formatGroupedInteger } from '../shared/formatGroupedInteger.js';
 import { splitTerms } from './splitTerms.js';
-import { MAX_TERM_COUNT, formatCount } from './termCounts.js';
+import { MAX_TERM_COUNT } from './termCounts.js';
 
 const FIELD_NAME = 'termsText';
 const MAX_EXPRESSION_COUNT = 200;
@@ -37,7 +38,7 @@ function readExpressionTerm(text, index, reader) {
   } catch (error) {
     if (!(error instanceof ParseError || error instanceof MathError)) throw error;
     const quote = text.length > MAX_QUOTE_LENGTH ? `${text.slice(0, MAX_QUOTE_LENGTH)}…` : text;
-    const label = `Term ${formatCount(index + 1)} (“${quote.replace(/-/g, '−')}”)`;
+    const label = `Term ${formatGroupedInteger(index + 1)} (“${quote.replace(/-/g, '−')}”)`;
     const hint = ELLIPSIS_PATTERN.test(text) ? '. Type every term, or use a formula.' : '';
     const message =
       error instanceof MathError ? describeError(error, label) : `${label} is not a number${hint}`;
@@ -71,7 +72,7 @@ export function parseTermList(text, reader) {
     return null;
   }
   if (termTexts.length > MAX_TERM_COUNT) {
-    const message = `A list holds at most ${formatCount(MAX_TERM_COUNT)} terms, and this one has ${formatCount(termTexts.length)}`;
+    const message = `A list holds at most ${formatGroupedInteger(MAX_TERM_COUNT)} terms, and this one has ${formatGroupedInteger(termTexts.length)}`;
     return reader.addError(FIELD_NAME, message);
   }
   return readTerms(termTexts, reader);

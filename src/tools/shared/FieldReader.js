@@ -12,6 +12,7 @@ import { ParseError } from '../../math/parser/ParseError.js';
 import { parseExpression } from '../../math/parser/parseExpression.js';
 import { formatSyntax } from '../../typesetting/latex/formatSyntax.js';
 import { describeError } from './describeError.js';
+import { formatGroupedInteger } from './formatGroupedInteger.js';
 import { getInputAtPath } from './inputPaths.js';
 
 /** The key in `errors` of a message that belongs to no single field. */
@@ -108,7 +109,7 @@ export class FieldReader {
     if (isIntegerNode(node) && node.value.gte(min) && node.value.lte(max))
       return Number(node.value);
 
-    const [from, to] = [min, max].map((limit) => limit.toLocaleString('en-US').replace('-', '−'));
+    const [from, to] = [min, max].map((limit) => formatGroupedInteger(limit).replace('-', '−'));
     return this.addError(name, `${label} must be an integer from ${from} to ${to}`);
   }
 }

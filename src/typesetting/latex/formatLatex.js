@@ -2,6 +2,7 @@
 // 7/10, for problems that were typed with decimals. `format.useDegrees` selects cos(35°) over
 // cos(7π/36) in the same way.
 import { createPower, createProduct, createSum } from '../../math/expression/constructors.js';
+import { TRIGONOMETRIC_NAMES } from '../../math/expression/functionTable.js';
 import {
   PI,
   areEqual,
@@ -17,7 +18,6 @@ import {
 } from '../../math/expression/nodes.js';
 import { orderTerms } from '../../math/expression/orderTerms.js';
 import { isDivisor } from '../../math/expression/productParts.js';
-import { TRIGONOMETRIC_NAMES } from '../../math/expression/trigonometricValues.js';
 import { formatExactMagnitude } from './formatRational.js';
 import {
   formatDelimitedCall,

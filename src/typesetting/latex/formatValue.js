@@ -23,9 +23,15 @@ import {
   formatScientific,
   isReadableRational,
 } from './formatRational.js';
-import { bracketOperand, formatRaised, joinFactors, joinTerms } from './latexHelpers.js';
+import {
+  bracketOperand,
+  formatRaised,
+  getRelationSymbol,
+  joinFactors,
+  joinTerms,
+} from './latexHelpers.js';
 
-const DOUBLE_DIGIT_COUNT = 14;
+export const DOUBLE_DIGIT_COUNT = 14;
 const GUARD_DIGIT_COUNT = 5;
 const MAX_READABLE_KEY_LENGTH = 200;
 const MAX_ESTIMATE_RELATIVE_ERROR = 1e-7;
@@ -120,7 +126,7 @@ export function formatResult(value, format) {
     isDecimal &&
     (decimal.isExact || roundToSignificantDigits(node.value, format.decimals + 2).isExact);
   if (isShortDecimal) return exact;
-  return `${exact} \\secondary{${decimal.isExact ? '=' : '\\approx'} ${decimal.latex}}`;
+  return `${exact} \\secondary{${getRelationSymbol(decimal.isExact)} ${decimal.latex}}`;
 }
 
 /** `leftSide = ` or `leftSide ≈ `, followed by formatResult. */

@@ -26,6 +26,11 @@ export function formatDelimitedCall(name, argument) {
   return delimiters ? `\\left${delimiters[0]} ${argument} \\right${delimiters[1]} ` : null;
 }
 
+/** `=` before an exact value, and `≈` before a rounded one. */
+export function getRelationSymbol(isExact) {
+  return isExact ? '=' : '\\approx';
+}
+
 export function formatFraction(numerator, denominator) {
   return `\\frac{${numerator}}{${denominator}}`;
 }

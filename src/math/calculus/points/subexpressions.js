@@ -1,6 +1,6 @@
 import { compileExpression } from '../../expression/compileExpression.js';
+import { TRIGONOMETRIC_NAMES } from '../../expression/functionTable.js';
 import { collectNodes } from '../../expression/nodes.js';
-import { TRIGONOMETRIC_NAMES } from '../../expression/trigonometricValues.js';
 import { isLinear } from '../integration/integrandShapes.js';
 import { createNumericInterval } from './points.js';
 

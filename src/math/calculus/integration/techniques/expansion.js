@@ -1,11 +1,14 @@
-import { distributeProducts, expandExpression } from '../../../expression/expandExpression.js';
+import {
+  distributeProducts,
+  expandExpression,
+  isExpandable,
+} from '../../../expression/expandExpression.js';
 import {
   containsNode,
   getBase,
   getExponent,
   getFactors,
   getTerms,
-  isPositiveIntegerNode,
   isRoot,
 } from '../../../expression/nodes.js';
 import { isDivisor } from '../../../expression/productParts.js';
@@ -17,7 +20,6 @@ const MAX_TERM_COUNT = 30;
 const MAX_RADICAL_EXPONENT = 3;
 
 const hasSumAsBase = (factor) => getBase(factor).type === 'sum';
-const isExpandable = (factor) => hasSumAsBase(factor) && isPositiveIntegerNode(getExponent(factor));
 
 function integrateExpanded(integrand, search, expanded) {
   if (getTerms(expanded).length > MAX_TERM_COUNT) return null;
