@@ -13,14 +13,14 @@ const MAX_SHORT_TITLE_LENGTH = 10;
 export function ScreenHeader({ title, children }) {
   const navigation = useNavigation();
   const isNarrow = useWindowDimensions().width < MIN_FULL_TITLE_WIDTH;
-  const isCrowded = isNarrow && title?.length > MAX_SHORT_TITLE_LENGTH;
+  const usesCompactTitle = isNarrow && title?.length > MAX_SHORT_TITLE_LENGTH;
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
       {title && (
         <AppText
           role="heading"
-          variant={isCrowded ? 'cardTitle' : 'title'}
+          variant={usesCompactTitle ? 'cardTitle' : 'title'}
           maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           style={styles.title}
         >

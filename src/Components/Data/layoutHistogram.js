@@ -3,7 +3,7 @@ import { clampValue } from '@/math/plotting/viewport';
 
 const PLOT_HEIGHT = 132;
 const PLOT_PADDING = 12;
-const HEADROOM = 8;
+const PLOT_TOP_PADDING = 8;
 const LABEL_GAP = 8;
 const BAR_GAP = 2;
 const MIN_BAR_HEIGHT = 2;
@@ -73,7 +73,7 @@ export function layoutHistogram(histogram, width, fontSize) {
   const axisX = measureText(String(maxCount)) + LABEL_GAP;
   const barsWidth = width - axisX - 2 * PLOT_PADDING;
   const top = fontSize + LABEL_GAP;
-  const baseline = top + HEADROOM + PLOT_HEIGHT;
+  const baseline = top + PLOT_TOP_PADDING + PLOT_HEIGHT;
   const getX = (position) => axisX + PLOT_PADDING + position * barsWidth;
   const getHeight = (count) => (count / maxCount) * PLOT_HEIGHT;
 

@@ -17,7 +17,7 @@ const BAR_RADIUS = 6;
 const BAR_GAP = SPACING.xs;
 
 /** True if the label of every bar is no wider than its column. */
-function useHasRoomForLabels(bars) {
+function useCanFitLabels(bars) {
   const fontSize = FORMULA_SIZES.chip * useFontScale();
   const columnWidth = (useContentWidth() - CARD_INSET + BAR_GAP) / bars.length - BAR_GAP;
   return bars.every(({ latex }) => layoutFormula(latex, { fontSize }).width <= columnWidth);
@@ -45,7 +45,7 @@ export function TermsCard({ solution }) {
   const colors = useColors();
   const { chartBars } = solution;
   const [termList] = solution.answer.facts;
-  const hasRoomForLabels = useHasRoomForLabels(chartBars);
+  const canFitLabels = useCanFitLabels(chartBars);
 
   const values = chartBars.map(({ value }) => value);
   const minValue = Math.min(0, ...values);
@@ -70,11 +70,11 @@ export function TermsCard({ solution }) {
             key={index}
             height={value * pointsPerUnit}
             baselineOffset={baselineOffset}
-            latex={hasRoomForLabels ? latex : null}
+            latex={canFitLabels ? latex : null}
           />
         ))}
       </View>
-      {!hasRoomForLabels && <Formula isDecorative latex={termList.expr} size="label" />}
+      {!canFitLabels && <Formula isDecorative latex={termList.expr} size="label" />}
     </Card>
   );
 }

@@ -23,12 +23,12 @@ export function ToolActionBar() {
     ({ outcome, inputs, evaluatedInputs }) =>
       outcome.status !== 'solved' && inputs === evaluatedInputs,
   );
-  const isCrowded = useFontScale() > 1 && formatCsv !== undefined;
+  const isCompact = useFontScale() > 1 && formatCsv !== undefined;
   const buttonProps = {
     disabled: isDisabled,
     maxFontScale: MAX_CHROME_FONT_SCALE,
-    style: isCrowded ? styles.crowdedButton : styles.button,
-    ...(isCrowded && { icon: undefined }),
+    style: isCompact ? styles.compactButton : styles.button,
+    ...(isCompact && { icon: undefined }),
   };
 
   return (
@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     borderTopWidth: BORDER_WIDTHS.outline,
   },
   button: { flexGrow: 1, minWidth: MIN_BUTTON_WIDTH },
-  crowdedButton: { flexGrow: 1 },
+  compactButton: { flexGrow: 1 },
 });

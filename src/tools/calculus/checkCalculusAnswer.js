@@ -62,7 +62,7 @@ function formatCounterexample({ actual, expected, labels }, x) {
 }
 
 /** Compares the answer with the expected function at sample values across its domain. */
-function judgeSamples(problem, result, answer) {
+function verifySamples(problem, result, answer) {
   const comparison = defineComparison(problem, result, answer);
   const { actual, expected } = comparison;
   if (!actual || !expected) return UNKNOWN_CHECK;
@@ -99,7 +99,7 @@ function judgeSamples(problem, result, answer) {
 }
 
 /** F′ = f at every sample does not rule out a jump, which would need two different constants. */
-function judgeContinuity(problem, { antiderivative }, answer) {
+function verifyContinuity(problem, { antiderivative }, answer) {
   const jump = findJump(answer.typedExpression, problem);
   // After t = tan(x/2), the textbook's own answer jumps too.
   if (!jump || (antiderivative && findJump(antiderivative, problem))) return null;
@@ -114,9 +114,9 @@ export function checkCalculusAnswer(problem, result) {
   const rightSide = normalizeSigns(studentAnswer).replace(LABEL_PATTERN, '');
   const text = removeIntegrationConstant(rightSide, variable);
   return checkStudentAnswer(text, [variable], (answer) => {
-    const check = judgeSamples(problem, result, answer);
+    const check = verifySamples(problem, result, answer);
     if (check.verdict !== 'correct') return check;
-    if (mode === 'integral') return judgeContinuity(problem, result, answer) ?? check;
+    if (mode === 'integral') return verifyContinuity(problem, result, answer) ?? check;
     return text === rightSide ? check : CONSTANT_IN_DERIVATIVE_CHECK;
   });
 }

@@ -30,7 +30,7 @@ export function createStepWriter(format) {
     return formatNode(constant).replace(/^(-?)1$/, '$1');
   }
 
-  function hasRoomForDetail(result) {
+  function isWithinDetailLimit(result) {
     const latexLength = steps.reduce((total, { expr }) => total + expr.length, 0);
     return latexLength < MAX_DETAILED_LATEX_LENGTH && result.key.length <= MAX_DETAILED_KEY_LENGTH;
   }
@@ -42,7 +42,7 @@ export function createStepWriter(format) {
     formatProduct,
     formatIdentity: (sides) => joinEqualities(...sides.map(formatNode)),
     formatPower: (base, exponent) => formatExponentForm(base, exponent, format),
-    hasRoomForDetail,
+    isWithinDetailLimit,
     /** Each of `lines` is a formula on a line of its own. */
     addStep(text, ...lines) {
       steps.push({ text, expr: lines.join(' \\\\ ') });

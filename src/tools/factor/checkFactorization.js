@@ -63,7 +63,7 @@ function findCommonInteger(factor) {
   return factor.type === 'sum' && isInteger(divisor) && divisor.n > 1n ? divisor.n : null;
 }
 
-function judgeCompleteness(factors, result, format) {
+function verifyCompleteness(factors, result, format) {
   const createPartialCheck = (advice, factor) => ({
     verdict: 'partial',
     message: `Equivalent, but not fully factored. ${advice}`,
@@ -99,6 +99,6 @@ export function checkFactorization(result, format) {
     const counterexample = findCounterexample(expression, result, variables);
     return counterexample
       ? describeCounterexample(counterexample, variables, answerFormat)
-      : judgeCompleteness(listTypedFactors(typedExpression), result, answerFormat);
+      : verifyCompleteness(listTypedFactors(typedExpression), result, answerFormat);
   });
 }

@@ -13,10 +13,10 @@ export const UNKNOWN_CHECK = {
 };
 
 /**
- * Parses a student's own answer, and returns the check that `judgeAnswer(parsed)` gives it, or null
+ * Parses a student's own answer, and returns the check that `verifyAnswer(parsed)` gives it, or null
  * for blank `text`. It has its own FieldReader, so that a typo never invalidates the tool's result.
  */
-export function checkStudentAnswer(text, variables, judgeAnswer) {
+export function checkStudentAnswer(text, variables, verifyAnswer) {
   const reader = new FieldReader({ text });
   const parsed = reader.readExpression('text', {
     label: LABEL,
@@ -34,6 +34,6 @@ export function checkStudentAnswer(text, variables, judgeAnswer) {
     const message = `${LABEL} has “${otherVariable.name}”, but the problem uses ${names.join(' and ')}`;
     return { verdict: 'unreadable', message, isUnfinished: true };
   }
-  const check = computeWithinLimit(MAX_WORK, () => judgeAnswer(parsed)) ?? UNKNOWN_CHECK;
+  const check = computeWithinLimit(MAX_WORK, () => verifyAnswer(parsed)) ?? UNKNOWN_CHECK;
   return { ...check, reading: reader.readings.text };
 }

@@ -3,25 +3,25 @@
 // that falls geometrically as the cutoff doubles, which Aitken's extrapolation removes.
 import { integrateBetweenNodes } from './integrateBetweenNodes.js';
 
-// The fade starts at this fraction of the cutoff.
-const FADE_START = 1 / 4;
-const FADE_STEEPNESS = 3;
+// The taper starts at this fraction of the cutoff.
+const TAPER_START = 1 / 4;
+const TAPER_STEEPNESS = 3;
 const MIN_PHASE_CHANGE = 150;
 const MAX_CUTOFF_RATIO = 1e12;
 const MAX_CONVERGENCE_RATIO = 0.9;
 const RELATIVE_TOLERANCE = 1e-9;
 
 /** Falls from 1 at `progress` 0 to 0 at `progress` 1, with every derivative 0 at both. */
-function getFadeWeight(progress) {
+function getTaperWeight(progress) {
   if (progress <= 0) return 1;
   if (progress >= 1) return 0;
-  return 1 / (1 + Math.exp(FADE_STEEPNESS * (1 / (1 - progress) - 1 / progress)));
+  return 1 / (1 + Math.exp(TAPER_STEEPNESS * (1 / (1 - progress) - 1 / progress)));
 }
 
-function integrateWithFade(evaluate, from, cutoff, budget) {
-  const evaluateFaded = (u) =>
-    evaluate(u) * getFadeWeight((u / cutoff - FADE_START) / (1 - FADE_START));
-  return integrateBetweenNodes(evaluateFaded, [[from, cutoff]], budget);
+function integrateWithTaper(evaluate, from, cutoff, budget) {
+  const evaluateTapered = (u) =>
+    evaluate(u) * getTaperWeight((u / cutoff - TAPER_START) / (1 - TAPER_START));
+  return integrateBetweenNodes(evaluateTapered, [[from, cutoff]], budget);
 }
 
 /** `values` holds successive approximations, the latest first. */
@@ -38,11 +38,12 @@ function extrapolateLimit([latest, previous, earliest]) {
 export function integrateOscillation(evaluate, phases, from, budget) {
   const values = [];
   let previousLimit = NaN;
-  for (let cutoff = from / FADE_START; cutoff < from * MAX_CUTOFF_RATIO; cutoff *= 2) {
-    const getPhaseChange = (getPhase) => Math.abs(getPhase(cutoff) - getPhase(cutoff * FADE_START));
+  for (let cutoff = from / TAPER_START; cutoff < from * MAX_CUTOFF_RATIO; cutoff *= 2) {
+    const getPhaseChange = (getPhase) =>
+      Math.abs(getPhase(cutoff) - getPhase(cutoff * TAPER_START));
     if (!phases.every((getPhase) => getPhaseChange(getPhase) > MIN_PHASE_CHANGE)) continue;
 
-    const { value, error, magnitude } = integrateWithFade(evaluate, from, cutoff, budget);
+    const { value, error, magnitude } = integrateWithTaper(evaluate, from, cutoff, budget);
     if (!Number.isFinite(value)) return null;
     values.unshift(value);
     const limit = extrapolateLimit(values);

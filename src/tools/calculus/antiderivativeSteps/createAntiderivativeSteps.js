@@ -57,7 +57,7 @@ function explainRule(rule, shared, options) {
     explainTableTerm(rule, context);
   } else if (explainedKeys.has(rule.integrand.key)) {
     writer.addStep('This integral was found above.', formatSolvedIntegral(rule, writer));
-  } else if (context.isOutermost || writer.hasRoomForDetail(rule.antiderivative)) {
+  } else if (context.isOutermost || writer.isWithinDetailLimit(rule.antiderivative)) {
     EXPLAINERS[rule.name](rule, context);
   } else {
     writer.addStep('Integrate this part by the same methods.', formatSolvedIntegral(rule, writer));

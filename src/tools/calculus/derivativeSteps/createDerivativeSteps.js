@@ -23,7 +23,7 @@ const EXPLAINERS = {
 function explainRule(rule, context) {
   if (isBasicTerm(rule)) {
     explainBasicTerm(rule, context);
-  } else if (context.writer.hasRoomForDetail(rule.derivative) && getPartLetters(context)) {
+  } else if (context.writer.isWithinDetailLimit(rule.derivative) && getPartLetters(context)) {
     EXPLAINERS[rule.name](rule, context, explainRule);
   } else {
     context.writer.addStep(
@@ -38,7 +38,7 @@ export function createDerivativeSteps({ variable, derivative, rule }, format) {
   const writer = createStepWriter(format);
   const label = `f'(${writer.formatNode(variable)})`;
   const conclusion = `${label} = ${writer.formatNode(derivative)}`;
-  if (!writer.hasRoomForDetail(rule.derivative)) {
+  if (!writer.isWithinDetailLimit(rule.derivative)) {
     return [{ text: 'This derivative is too long to show rule by rule.', expr: conclusion }];
   }
 

@@ -6,7 +6,7 @@ import {
   findPointGroupedNumber,
   findSpacedNumber,
   isColumnOfSpacedNumbers,
-} from './findDoubtfulNumbers.js';
+} from './findAmbiguousNumbers.js';
 import { findNameUnit } from './findHeader.js';
 import { findTable } from './findTable.js';
 import { normalizeValuesText } from './normalizeValuesText.js';

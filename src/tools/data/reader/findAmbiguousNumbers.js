@@ -31,8 +31,8 @@ export function isColumnOfSpacedNumbers(dataLines) {
 export function findPointGroupedNumber(values) {
   const texts = sampleItems(values).map(({ decimalText = '' }) => decimalText);
   const groupedTexts = texts.filter((text) => !HUNDREDS_PATTERN.test(text));
-  const isDoubtful =
+  const isAmbiguous =
     groupedTexts.length < texts.length &&
     groupedTexts.every((text) => POINT_GROUPED_PATTERN.test(text));
-  return isDoubtful ? groupedTexts[0] : undefined;
+  return isAmbiguous ? groupedTexts[0] : undefined;
 }
